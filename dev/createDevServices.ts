@@ -1,0 +1,34 @@
+import { createCommonServices } from '../src/adapters/createCommonServices';
+import type { Services } from '../src/services';
+import { createDevAssistantServices } from './fakes/assistant/createDevAssistantServices';
+import { createDevCameraServices } from './fakes/camera/createDevCameraServices';
+import { createDevClipServices } from './fakes/clips/createDevClipServices';
+import { createDevCommandServices } from './fakes/commands/createDevCommandServices';
+import { createFakeAppLifecycle } from './fakes/FakeAppLifecycle';
+import { createFakeAudioSession } from './fakes/FakeAudioSession';
+import { createFakePermissionService } from './fakes/FakePermissionService';
+import { createFakeMediaEngine } from './fakes/media/createFakeMediaEngine';
+import type { MemoryFileStore } from './fakes/MemoryFileStore';
+import { createDevPlaybackServices } from './fakes/playback/createDevPlaybackServices';
+import { createBrowserMicrophone } from './fakes/recording/createBrowserMicrophone';
+import { createDevTranscriptionServices } from './fakes/transcription/createDevTranscriptionServices';
+
+export type DevServices = ReturnType<typeof createDevServices>;
+
+export function createDevServices(fileStore: MemoryFileStore) {
+  return {
+    ...createCommonServices(),
+    fileStore,
+    appLifecycle: createFakeAppLifecycle(),
+    permissionService: createFakePermissionService(),
+    mediaEngine: createFakeMediaEngine(fileStore),
+    microphone: createBrowserMicrophone(),
+    audioSession: createFakeAudioSession(),
+    ...createDevCameraServices(fileStore),
+    ...createDevClipServices(fileStore),
+    ...createDevPlaybackServices(fileStore),
+    ...createDevTranscriptionServices(fileStore),
+    ...createDevAssistantServices(fileStore),
+    ...createDevCommandServices(fileStore),
+  } satisfies Services;
+}

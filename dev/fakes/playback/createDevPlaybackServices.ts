@@ -1,0 +1,5 @@
+import type { MemoryFileStore } from '../MemoryFileStore';
+
+export function createDevPlaybackServices(_fileStore: MemoryFileStore) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Microphone } from '../../../src/recording/Microphone';
+
+export function createBrowserMicrophone(): Microphone {
+  return {} as Microphone;
+}

@@ -1,0 +1,3 @@
+import type { Scenario } from './Scenario';
+
+export const CLIP_DETAIL_SCENARIOS: Record<string, Scenario> = {};

@@ -1,0 +1,3 @@
+import type { Scenario } from './Scenario';
+
+export const HANDS_FREE_SCENARIOS: Record<string, Scenario> = {};

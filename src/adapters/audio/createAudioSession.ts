@@ -1,0 +1,5 @@
+import type { AudioSession } from '../../recording/AudioSession';
+
+export function createAudioSession(): AudioSession {
+  return {} as AudioSession;
+}

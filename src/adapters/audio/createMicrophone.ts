@@ -1,0 +1,5 @@
+import type { Microphone } from '../../recording/Microphone';
+
+export function createMicrophone(): Microphone {
+  return {} as Microphone;
+}

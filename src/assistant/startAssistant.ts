@@ -1,0 +1,3 @@
+export async function startAssistant(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export async function startClipLibrary(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createCommands(_dependencies: object) {
+  return {};
+}

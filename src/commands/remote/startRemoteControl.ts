@@ -1,0 +1,3 @@
+export async function startRemoteControl(_dependencies: object) {
+  return {};
+}

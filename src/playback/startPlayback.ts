@@ -1,0 +1,3 @@
+export async function startPlayback(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export async function startRecording(_dependencies: object) {
+  return {};
+}

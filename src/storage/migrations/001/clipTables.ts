@@ -1,0 +1,59 @@
+export const CLIP_TABLES_SQL = `
+CREATE TABLE clips (
+  id TEXT PRIMARY KEY NOT NULL,
+  title TEXT NOT NULL,
+  type TEXT NOT NULL CHECK (type IN ('audio', 'video')),
+  file_path TEXT NOT NULL,
+  duration_ms INTEGER NOT NULL,
+  created_at TEXT NOT NULL,
+  origin TEXT NOT NULL CHECK (origin IN ('buffer', 'imported', 'edited')),
+  -- No foreign key: the value remains after the original is deleted.
+  source_clip_id TEXT,
+  favorite INTEGER NOT NULL DEFAULT 0,
+  notes TEXT NOT NULL DEFAULT '',
+  transcript_status TEXT NOT NULL DEFAULT 'none'
+    CHECK (transcript_status IN ('none', 'pending', 'done', 'failed', 'unsupported')),
+  summary TEXT,
+  summary_source TEXT CHECK (summary_source IN ('device', 'cloud')),
+  size_bytes INTEGER NOT NULL
+);
+
+CREATE TABLE tags (
+  id TEXT PRIMARY KEY NOT NULL,
+  name TEXT NOT NULL,
+  color TEXT NOT NULL
+);
+
+CREATE TABLE clip_tags (
+  clip_id TEXT NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
+  tag_id TEXT NOT NULL REFERENCES tags (id) ON DELETE CASCADE,
+  PRIMARY KEY (clip_id, tag_id)
+);
+
+CREATE TABLE markers (
+  id TEXT PRIMARY KEY NOT NULL,
+  clip_id TEXT NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
+  offset_ms INTEGER NOT NULL,
+  label TEXT NOT NULL
+);
+CREATE INDEX markers_by_clip ON markers (clip_id, offset_ms);
+
+CREATE TABLE transcript_segments (
+  id TEXT PRIMARY KEY NOT NULL,
+  clip_id TEXT NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
+  start_ms INTEGER NOT NULL,
+  end_ms INTEGER NOT NULL,
+  text TEXT NOT NULL,
+  language TEXT NOT NULL
+);
+CREATE INDEX transcript_segments_by_clip ON transcript_segments (clip_id, start_ms);
+
+CREATE TABLE action_items (
+  id TEXT PRIMARY KEY NOT NULL,
+  clip_id TEXT NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
+  sort_index INTEGER NOT NULL,
+  text TEXT NOT NULL,
+  done INTEGER NOT NULL DEFAULT 0
+);
+CREATE INDEX action_items_by_clip ON action_items (clip_id, sort_index);
+`;

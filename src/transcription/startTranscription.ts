@@ -1,0 +1,3 @@
+export async function startTranscription(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
+
+export function createTestCommandServices(_fileStore: MemoryFileStore) {
+  return {};
+}
