@@ -1,0 +1,5 @@
+import { useSettings } from '../settings/useSettings';
+
+export function useIsAssistantVisible(): boolean {
+  return useSettings().assistantEnabled;
+}
