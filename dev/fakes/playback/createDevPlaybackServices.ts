@@ -1,5 +1,17 @@
+import {
+  configurePlaybackSession,
+  createExpoAudioPlayer,
+} from '../../../src/adapters/playback/createExpoAudioPlayer';
+import type { PlaybackServices } from '../../../src/playback/PlaybackServices';
 import type { MemoryFileStore } from '../MemoryFileStore';
+import { FakeVideoView } from './FakeVideoView';
 
-export function createDevPlaybackServices(_fileStore: MemoryFileStore) {
-  return {};
+/** The preview's video files contain only WAV audio, so the audio player plays both types. */
+export function createDevPlaybackServices(fileStore: MemoryFileStore): PlaybackServices {
+  return {
+    createPlayer: (path, _type, listener) =>
+      createExpoAudioPlayer(fileStore.getUri(path), listener),
+    configurePlaybackSession,
+    VideoView: FakeVideoView,
+  };
 }
