@@ -19,9 +19,23 @@ export type Clip = {
   summary: string | null;
   summarySource: 'device' | 'cloud' | null;
   sizeBytes: number;
+  /** A JPEG, relative to the document directory. Null for audio, or when extraction failed. */
+  thumbnailPath: string | null;
 };
 
-export type Tag = { id: string; name: string; color: string };
+export const TAG_COLORS = [
+  'purple',
+  'green',
+  'orange',
+  'blue',
+  'pink',
+  'teal',
+  'yellow',
+  'gray',
+] as const;
+export type TagColor = (typeof TAG_COLORS)[number];
+
+export type Tag = { id: string; name: string; color: TagColor };
 
 export type Marker = { id: string; clipId: string; offsetMs: number; label: string };
 
@@ -35,3 +49,27 @@ export type TranscriptSegment = {
 };
 
 export type ActionItem = { id: string; clipId: string; text: string; done: boolean };
+
+export type NewMarker = Pick<Marker, 'offsetMs' | 'label'>;
+export type NewTranscriptSegment = Omit<TranscriptSegment, 'id' | 'clipId'>;
+export type NewActionItem = Pick<ActionItem, 'text' | 'done'>;
+
+/**
+ * A clip to insert. `createdAt` defaults to now. `transcriptStatus` defaults to `done` when
+ * `transcriptSegments` is not empty.
+ */
+export type NewClip = Pick<
+  Clip,
+  'id' | 'title' | 'type' | 'filePath' | 'durationMs' | 'origin' | 'sizeBytes'
+> &
+  Partial<Clip> & {
+    /** In the format of `media/peaks.ts`. */
+    peaks: Uint8Array;
+    markers?: readonly NewMarker[];
+    transcriptSegments?: readonly NewTranscriptSegment[];
+    actionItems?: readonly NewActionItem[];
+  };
+
+export type ClipChanges = Partial<
+  Pick<Clip, 'title' | 'notes' | 'favorite' | 'transcriptStatus' | 'summary' | 'summarySource'>
+>;

@@ -1,3 +1,36 @@
-export async function startClipLibrary(_dependencies: object) {
-  return {};
+import { createActionItemRepository } from './ActionItemRepository';
+import type { ClipDependencies } from './ClipDependencies';
+import { createClipRepository } from './ClipRepository';
+import { createClipDeleter } from './createClipDeleter';
+import { createClipFileAdder } from './createClipFileAdder';
+import { duplicateClip } from './duplicateClip';
+import { createMarkerRepository } from './MarkerRepository';
+import { readStorageUsage } from './readStorageUsage';
+import { createClipSharer } from './sharing/createClipSharer';
+import { createTagRepository } from './TagRepository';
+import { createTranscriptRepository } from './TranscriptRepository';
+
+export type ClipLibrary = Awaited<ReturnType<typeof startClipLibrary>>;
+
+export async function startClipLibrary(dependencies: ClipDependencies) {
+  const { finishPendingDeletions, ...deleter } = createClipDeleter(dependencies);
+  await finishPendingDeletions();
+
+  const clipRepository = createClipRepository(dependencies);
+  const repositories = {
+    ...clipRepository,
+    ...createClipFileAdder(dependencies, clipRepository),
+    ...createTagRepository(dependencies),
+    ...createMarkerRepository(dependencies),
+    ...createTranscriptRepository(dependencies),
+    ...createActionItemRepository(dependencies),
+  };
+
+  return {
+    ...repositories,
+    ...deleter,
+    ...createClipSharer(dependencies),
+    duplicateClip: (clipId: string) => duplicateClip(dependencies, repositories, clipId),
+    readStorageUsage: () => readStorageUsage(dependencies),
+  };
 }

@@ -1,6 +1,24 @@
-import type { ClipServices } from '../../clips/ClipServices';
-import type { FileStore } from '../../storage/FileStore';
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
 
-export function createClipServices(_fileStore: FileStore): ClipServices {
-  return {};
+import type { ClipServices } from '../../clips/ClipServices';
+
+export function createClipServices(): ClipServices {
+  return {
+    filePicker: {
+      pickMediaFiles: async () => {
+        const { assets } = await getDocumentAsync({
+          type: ['audio/*', 'video/*'],
+          multiple: true,
+          copyToCacheDirectory: false,
+        });
+        return (assets ?? []).map(({ uri, name, size }) => ({
+          uri,
+          name,
+          sizeBytes: size ?? null,
+        }));
+      },
+    },
+    shareSheet: { shareFile: (uri, { mimeType, uti }) => shareAsync(uri, { mimeType, UTI: uti }) },
+  };
 }

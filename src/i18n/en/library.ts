@@ -1,1 +1,4 @@
-export const library = {} as const;
+export const library = {
+  untitledClip: 'Untitled clip',
+  duplicateTitle: '{{title}} copy',
+} as const;

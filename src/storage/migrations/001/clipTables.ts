@@ -15,12 +15,36 @@ CREATE TABLE clips (
     CHECK (transcript_status IN ('none', 'pending', 'done', 'failed', 'unsupported')),
   summary TEXT,
   summary_source TEXT CHECK (summary_source IN ('device', 'cloud')),
-  size_bytes INTEGER NOT NULL
+  size_bytes INTEGER NOT NULL,
+  thumbnail_path TEXT,
+  -- A few peaks for the library's rows, which never read clip_waveforms.
+  overview_peaks BLOB NOT NULL
+);
+CREATE INDEX clips_by_date ON clips (created_at, id);
+
+CREATE TABLE clip_waveforms (
+  clip_id TEXT PRIMARY KEY NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
+  peaks BLOB NOT NULL
+);
+
+-- One row for each clip. The text is from normalizeSearchText.
+CREATE TABLE clip_search_texts (
+  clip_id TEXT PRIMARY KEY NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
+  title TEXT NOT NULL,
+  notes TEXT NOT NULL,
+  transcript TEXT NOT NULL DEFAULT ''
+);
+
+-- The files of deleted clips, until they are removed from the disk.
+CREATE TABLE pending_file_deletions (
+  path TEXT PRIMARY KEY NOT NULL
 );
 
 CREATE TABLE tags (
   id TEXT PRIMARY KEY NOT NULL,
   name TEXT NOT NULL,
+  -- From foldCase: COLLATE NOCASE folds ASCII only.
+  folded_name TEXT NOT NULL UNIQUE,
   color TEXT NOT NULL
 );
 
@@ -29,6 +53,7 @@ CREATE TABLE clip_tags (
   tag_id TEXT NOT NULL REFERENCES tags (id) ON DELETE CASCADE,
   PRIMARY KEY (clip_id, tag_id)
 );
+CREATE INDEX clip_tags_by_tag ON clip_tags (tag_id);
 
 CREATE TABLE markers (
   id TEXT PRIMARY KEY NOT NULL,
