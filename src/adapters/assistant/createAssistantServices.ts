@@ -1,6 +1,5 @@
 import type { AssistantServices } from '../../assistant/AssistantServices';
-import type { FileStore } from '../../storage/FileStore';
 
-export function createAssistantServices(_fileStore: FileStore): AssistantServices {
+export function createAssistantServices(): AssistantServices {
   return {};
 }

@@ -1,6 +1,10 @@
-import type { TranscriptionServices } from '../../transcription/TranscriptionServices';
+import type { MediaEngine } from '../../media/MediaEngine';
 import type { FileStore } from '../../storage/FileStore';
+import type { TranscriptionServices } from '../../transcription/TranscriptionServices';
 
-export function createTranscriptionServices(_fileStore: FileStore): TranscriptionServices {
+export function createTranscriptionServices(
+  _fileStore: FileStore,
+  _mediaEngine: MediaEngine,
+): TranscriptionServices {
   return {};
 }
