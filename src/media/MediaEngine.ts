@@ -22,6 +22,8 @@ export type MediaErrorCode =
   | 'missingFile'
   | 'invalidParameter'
   | 'insufficientStorage'
+  /** No camera segment of a `remuxedVideo` plan is usable. Its audio can still be rendered. */
+  | 'noUsableVideo'
   | 'cancelled'
   | 'failed';
 

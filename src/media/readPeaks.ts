@@ -1,0 +1,40 @@
+import { estimatePcmBytes } from './estimateOutputBytes';
+import { assertTemporarySpace, type Operation } from './Operation';
+import { PEAK_INTERVAL_MS } from './peaks';
+import { probeFile } from './probeSources';
+import type { TimeRange } from './RenderPlan';
+
+/** Bounds the temporary file at any duration. A multiple of `PEAK_INTERVAL_MS`. */
+const WINDOW_MS = 120_000;
+
+function listWindows(durationMs: number): TimeRange[] {
+  return Array.from({ length: Math.ceil(durationMs / WINDOW_MS) }, (_, index) => ({
+    startMs: index * WINDOW_MS,
+    endMs: Math.min((index + 1) * WINDOW_MS, durationMs),
+  }));
+}
+
+export async function readPeaks(operation: Operation, path: string): Promise<Uint8Array> {
+  const { durationMs, audio } = await probeFile(operation, path);
+  const peaks = new Uint8Array(Math.ceil(durationMs / PEAK_INTERVAL_MS));
+  if (!audio) return peaks;
+  const windowBytes = estimatePcmBytes(Math.min(durationMs, WINDOW_MS), audio);
+  assertTemporarySpace(operation.fileStore, windowBytes);
+
+  const windows = listWindows(durationMs);
+  const windowParts = operation.splitProgress(windows.map((range) => range.endMs - range.startMs));
+  for (const [index, range] of windows.entries()) {
+    const [decodePart, peaksPart] = windowParts[index].splitProgress([1, 0]);
+    const outputPath = operation.createTemporaryPath('pcm');
+    const request = { ...range, path, outputPath };
+    const { frameCount, ...format } = await decodePart.runStage('decodeAudio', request);
+    if (frameCount > 0) {
+      const ranges = [{ path: outputPath, startFrame: 0, frameCount }];
+      const windowPeaks = await peaksPart.runStage('computePeaks', { ...format, ranges });
+      const startIndex = range.startMs / PEAK_INTERVAL_MS;
+      peaks.set(windowPeaks.subarray(0, peaks.length - startIndex), startIndex);
+    }
+    operation.fileStore.deletePath(outputPath);
+  }
+  return peaks;
+}
