@@ -9,7 +9,6 @@ import { MediaError, type MediaEngine, type OperationOptions } from '../media/Me
 import type { SettingsRepository } from '../settings/loadSettings';
 import { AUDIO_BIT_RATES } from '../settings/Settings';
 import type { FileStore } from '../storage/FileStore';
-import { assertFreeSpace } from '../storage/freeSpace';
 import { getTemporaryPath } from '../storage/paths';
 import { createRenderPlan, getOutputType } from './createRenderPlan';
 import type { EditRecipe, SourceClips } from './EditRecipe';
@@ -50,8 +49,6 @@ export async function exportCopy(
     sourceClips,
     AUDIO_BIT_RATES[settings.store.getState().quality],
   );
-  const bitRate = type === 'video' ? Math.max(...sourceClips.map(getBitRate)) : plan.audioBitRate;
-  assertFreeSpace(fileStore, (bitRate / 8) * (timeMap.outputDurationMs / 1000));
 
   const [original] = sourceClips;
   const annotations = await readMappedAnnotations(clips, sourceClips, timeMap);
@@ -81,10 +78,6 @@ export async function exportCopy(
       relatedWrite: createJoinedClipCheck(recipe),
     },
   );
-}
-
-function getBitRate(clip: Clip): number {
-  return (clip.sizeBytes * 8) / (clip.durationMs / 1000);
 }
 
 async function readSourceClips(
