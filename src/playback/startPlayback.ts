@@ -1,3 +1,4 @@
+import type { ClipLibrary } from '../clips/startClipLibrary';
 import type { Database } from '../storage/Database';
 import { PlaybackController } from './PlaybackController';
 import type { PlaybackServices } from './PlaybackServices';
@@ -6,30 +7,28 @@ import { startSessionCoordinator } from './startSessionCoordinator';
 type Dependencies = {
   services: PlaybackServices & { audioSession: { isSpeakerOutput: () => boolean } };
   database: Database;
-  clips: object;
+  clips: Pick<ClipLibrary, 'getClip' | 'addClipDeletedListener'>;
 };
 
 export type Playback = Awaited<ReturnType<typeof startPlayback>>;
 
-export async function startPlayback({ services, database }: Dependencies) {
+export async function startPlayback({ services, database, clips }: Dependencies) {
   const controller = new PlaybackController(services.createPlayer);
-  const { setCaptureActive } = await startSessionCoordinator(controller.store, services);
+  const { store } = controller;
+  const { setCaptureActive } = await startSessionCoordinator(store, services);
 
-  async function refreshLoadedClip(): Promise<void> {
-    const { source } = controller.store.getState();
+  async function refreshClipTitle(): Promise<void> {
+    const { source } = store.getState();
     if (source?.clipTitle === undefined) return;
-    const [clip] = await database.readRows<{ title: string }>(
-      'SELECT title FROM clips WHERE id = ?',
-      [source.id],
-    );
-    if (!clip) return controller.unloadSource(source.id);
-    if (controller.store.getState().source === source && clip.title !== source.clipTitle) {
-      controller.store.setState({ source: { ...source, clipTitle: clip.title } });
+    const clip = await clips.getClip(source.id);
+    if (clip && clip.title !== source.clipTitle && store.getState().source === source) {
+      store.setState({ source: { ...source, clipTitle: clip.title } });
     }
   }
 
+  clips.addClipDeletedListener(controller.unloadSource);
   database.addChangeListener((changedTables) => {
-    if (changedTables.includes('clips')) void refreshLoadedClip();
+    if (changedTables.includes('clips')) void refreshClipTitle();
   });
 
   return Object.assign(controller, { setCaptureActive });
