@@ -72,11 +72,6 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/images/monochrome-icon.png',
         backgroundColor: ICON_BACKGROUND,
       },
-      permissions: [
-        'android.permission.FOREGROUND_SERVICE_MICROPHONE',
-        'android.permission.POST_NOTIFICATIONS',
-        'android.permission.WAKE_LOCK',
-      ],
       // Expo's template and expo-file-system request these, and the app uses none.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
