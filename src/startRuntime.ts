@@ -9,6 +9,7 @@ import { startPermissions } from './permissions/startPermissions';
 import { startPlayback } from './playback/startPlayback';
 import { startRecording } from './recording/startRecording';
 import type { Services } from './services';
+import { loadOnboarding } from './settings/loadOnboarding';
 import { loadSettings } from './settings/loadSettings';
 import { createQueryClient } from './storage/createQueryClient';
 import { createDatabase } from './storage/Database';
@@ -34,6 +35,7 @@ export async function startRuntime(services: Services) {
     database,
     queryClient: createQueryClient(database),
     settings: await loadSettings(database, services.deviceLanguage),
+    onboarding: await loadOnboarding(services.flagStore),
     entitlement: await loadEntitlement(database),
     permissions: await startPermissions(services.permissionService, services.appLifecycle),
   };

@@ -10,6 +10,7 @@ export const common = {
   retry: 'Retry',
   view: 'View',
   openSettings: 'Open Settings',
+  dismissDialog: 'Dismiss',
   loading: 'Loading',
   premiumLabel: '{{label}}, Premium',
   play: 'Play',
@@ -31,6 +32,21 @@ export const common = {
     spokenMinutes_other: '{{count}} minutes',
   },
   size: { kilobytes: '{{value}} KB', megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
+  notFound: {
+    title: 'That link doesn’t open anything',
+    message: 'It may be from a newer version of Aftertake.',
+    action: 'Go to Record',
+  },
+  screenFailed: {
+    title: 'This screen stopped working',
+    message: 'Your clips are safe, and a recording in progress carries on.',
+  },
+  startFailed: {
+    title: 'Aftertake couldn’t start',
+    message: 'Nothing has been deleted. Check that your phone has free space, then try again.',
+    newerVersionMessage:
+      'Your library was last opened by a newer version. Update Aftertake to open it. Nothing has been deleted.',
+  },
   writeFailed: {
     title: 'Couldn’t save that change',
     message: 'Check that your phone has free space, then try again.',

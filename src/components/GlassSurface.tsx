@@ -1,0 +1,17 @@
+import { GlassView, isGlassEffectAPIAvailable } from 'expo-glass-effect';
+import { View, type ViewProps } from 'react-native';
+
+import { FLOATING_SHADOW } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+
+/** Liquid Glass where the system has it, and a raised surface elsewhere. */
+export function GlassSurface({ style, ...viewProps }: ViewProps) {
+  const colors = useColors();
+  if (isGlassEffectAPIAvailable()) return <GlassView {...viewProps} style={style} />;
+  return (
+    <View
+      {...viewProps}
+      style={[{ backgroundColor: colors.raisedSurface, boxShadow: FLOATING_SHADOW }, style]}
+    />
+  );
+}

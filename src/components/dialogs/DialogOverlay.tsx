@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MOTION_DURATION_MS } from '../../theme/tokens';
+import { SurfaceContext, useColors } from '../../theme/useColors';
+import { useKeyboardHeight } from '../useKeyboardHeight';
+
+type Props = { isCovered: boolean; onDismiss: () => void; children: ReactNode };
+
+/** The scrim behind one dialog. It centers the dialog above the keyboard. */
+export function DialogOverlay({ isCovered, onDismiss, children }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  return (
+    <Animated.View
+      entering={FadeIn.duration(MOTION_DURATION_MS)}
+      accessibilityViewIsModal={!isCovered}
+      onAccessibilityEscape={onDismiss}
+      style={[
+        styles.overlay,
+        isCovered && styles.coveredOverlay,
+        {
+          backgroundColor: colors.scrimFill,
+          paddingTop: insets.top + 12,
+          paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12,
+        },
+      ]}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('dismissDialog')}
+        // With the keyboard open, a tap outside must not discard the typed text.
+        onPress={keyboardHeight > 0 ? Keyboard.dismiss : onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <SurfaceContext value="sheet">{children}</SurfaceContext>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    paddingHorizontal: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  coveredOverlay: { display: 'none' },
+});

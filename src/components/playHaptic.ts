@@ -1,0 +1,15 @@
+import * as Haptics from 'expo-haptics';
+
+const HAPTIC_PLAYERS = {
+  selection: () => Haptics.selectionAsync(),
+  light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export type HapticKind = keyof typeof HAPTIC_PLAYERS;
+
+export function playHaptic(kind: HapticKind): void {
+  void HAPTIC_PLAYERS[kind]();
+}

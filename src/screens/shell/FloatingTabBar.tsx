@@ -1,0 +1,86 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { GlassSurface } from '../../components/GlassSurface';
+import { Icon } from '../../components/Icon';
+import { ICONS } from '../../components/icons';
+import { Touchable } from '../../components/Touchable';
+import { SCREEN_PADDING } from '../../theme/tokens';
+import { createStylesHook } from '../../theme/useColors';
+
+const TAB_ICONS = { index: ICONS.microphone, library: ICONS.waveform, settings: ICONS.settings };
+
+type Props = BottomTabBarProps & { onHeightChange: (height: number) => void };
+
+export function FloatingTabBar({ state, navigation, insets, onHeightChange }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  function selectTab({ key, name }: (typeof state.routes)[number]): void {
+    // Nested stacks and lists listen to this event to return to their start.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom, 8) }]}
+    >
+      <GlassSurface role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof typeof TAB_ICONS;
+          const isSelected = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              haptic="selection"
+              onPress={() => selectTab(route)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon
+                symbol={TAB_ICONS[name]}
+                size={25}
+                color={isSelected ? 'tintColor' : 'primaryLabelColor'}
+              />
+              <AppText
+                variant="toolLabel"
+                color={isSelected ? 'tintLabelColor' : 'primaryLabelColor'}
+              >
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </GlassSurface>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 10,
+    paddingHorizontal: SCREEN_PADDING,
+    alignItems: 'center',
+    gap: 10,
+    pointerEvents: 'box-none',
+  },
+  bar: { padding: 4, borderRadius: 32, flexDirection: 'row' },
+  tab: {
+    width: 90,
+    minHeight: 52,
+    borderRadius: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  selectedTab: { backgroundColor: colors.controlFill },
+}));

@@ -1,0 +1,21 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useState } from 'react';
+
+import { TabBarInsetContext } from '../../components/TabBarInsetContext';
+import { FloatingTabBar } from './FloatingTabBar';
+
+export function TabsLayout() {
+  const [tabBarHeight, setTabBarHeight] = useState(96);
+  return (
+    <TabBarInsetContext value={tabBarHeight}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <FloatingTabBar {...props} onHeightChange={setTabBarHeight} />}
+      >
+        <Tabs.Screen name="index" />
+        <Tabs.Screen name="library" />
+        <Tabs.Screen name="settings" />
+      </Tabs>
+    </TabBarInsetContext>
+  );
+}

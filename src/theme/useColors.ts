@@ -1,0 +1,28 @@
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { PALETTES, type Colors } from './colors';
+
+/** `sheet` lightens the dark fills on sheets and dialogs. `video` is dark in both color schemes. */
+export const SurfaceContext = createContext<'screen' | 'sheet' | 'video'>('screen');
+
+export function useColors(): Colors {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const surface = use(SurfaceContext);
+  return surface === 'video' ? PALETTES.dark.screen : PALETTES[colorScheme][surface];
+}
+
+/** Returns a hook for styles that depend on the palette. They are created once per palette. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByPalette = new Map<Colors, Styles>();
+  function getStyles(colors: Colors): Styles {
+    const styles = stylesByPalette.get(colors) ?? StyleSheet.create(createStyles(colors));
+    stylesByPalette.set(colors, styles);
+    return styles;
+  }
+  return function useStyles() {
+    return getStyles(useColors());
+  };
+}

@@ -1,0 +1,29 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import type { PreviewSession } from '../../../dev/preview/startPreview';
+
+declare global {
+  interface Window {
+    previewSession: PreviewSession;
+  }
+}
+
+/** Fails a test whose page logs an error or a warning, or throws. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
+
+export async function openScenario(page: Page, scenario: string, path = '/'): Promise<void> {
+  await page.goto(`${path}${path.includes('?') ? '&' : '?'}scenario=${scenario}`);
+  await page.waitForFunction(() => 'previewSession' in window, undefined, { timeout: 60_000 });
+}

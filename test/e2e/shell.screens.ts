@@ -1,0 +1,13 @@
+import { captureScreen } from './helpers/captureScreen';
+import { expect, openScenario, test } from './helpers/fixtures';
+
+test('unknown link', async ({ page }) => {
+  await openScenario(page, 'empty', '/no-such-page');
+  await expect(page.getByRole('button', { name: 'Go to Record' })).toBeVisible();
+  await captureScreen(page, 'not-found');
+});
+
+test('tmp', async ({ page }) => {
+  await openScenario(page, 'empty', '/');
+  await captureScreen(page, 'tmp', { hasSizeVariants: true });
+});
