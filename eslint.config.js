@@ -45,7 +45,7 @@ const boundaryZones = [
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 module.exports = defineConfig([
-  { ignores: ['build', 'ios', 'android', '**/.expo'] },
+  { ignores: ['build', 'dev/dist', 'ios', 'android', '**/.expo'] },
   expoConfig,
   {
     settings: { react: { version: '19.2' } },

@@ -24,7 +24,7 @@ export default defineConfig({
     { name: 'screenshots', testMatch: '*.screens.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
-    command: `serve build/preview --single --no-clipboard --listen tcp://127.0.0.1:${port}`,
+    command: `serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${port}`,
     env: { NO_UPDATE_CHECK: '1' },
     port,
   },

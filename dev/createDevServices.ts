@@ -7,7 +7,7 @@ import { createDevCommandServices } from './fakes/commands/createDevCommandServi
 import { createFakeAppLifecycle } from './fakes/FakeAppLifecycle';
 import { createFakeAudioSession } from './fakes/FakeAudioSession';
 import { createFakePermissionService } from './fakes/FakePermissionService';
-import { createFakeMediaEngine } from './fakes/media/createFakeMediaEngine';
+import { createBrowserMediaEngine } from './fakes/media/createBrowserMediaEngine';
 import type { MemoryFileStore } from './fakes/MemoryFileStore';
 import { createDevPlaybackServices } from './fakes/playback/createDevPlaybackServices';
 import { createBrowserMicrophone } from './fakes/recording/createBrowserMicrophone';
@@ -21,7 +21,7 @@ export function createDevServices(fileStore: MemoryFileStore) {
     fileStore,
     appLifecycle: createFakeAppLifecycle(),
     permissionService: createFakePermissionService(),
-    mediaEngine: createFakeMediaEngine(fileStore),
+    mediaEngine: createBrowserMediaEngine(fileStore),
     microphone: createBrowserMicrophone(),
     audioSession: createFakeAudioSession(),
     ...createDevCameraServices(fileStore),

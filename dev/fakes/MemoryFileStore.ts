@@ -87,6 +87,7 @@ export function createMemoryFileStore(): MemoryFileStore {
     // A directory exists implicitly while it contains a file.
     createDirectory: () => undefined,
     readBytes: async (path) => requireFile(getBytes(path), path),
+    readFirstBytes: (path, byteCount) => requireFile(getBytes(path), path).subarray(0, byteCount),
     writeBytes,
     openForAppend: (path) => {
       appendBytes(path, new Uint8Array());

@@ -9,6 +9,9 @@ export async function loadPreviewFont(): Promise<void> {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro assets have no types.
     require('@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2'),
   );
-  const fontFace = new FontFace('Segoe UI', `url(${uri})`, { weight: '100 900', sizeAdjust: '96%' } as FontFaceDescriptors);
+  const fontFace = new FontFace('Segoe UI', `url(${uri})`, {
+    weight: '100 900',
+    sizeAdjust: '96%',
+  } as FontFaceDescriptors);
   document.fonts.add(await fontFace.load());
 }

@@ -19,7 +19,8 @@ export async function startPreview(): Promise<PreviewSession> {
   const scenario = await takeRequestedScenario();
   if (scenario) await resetStorage();
   const services = createDevServices(await loadBrowserFileStore(scenario !== null));
-  if (scenario && !scenario.showsOnboarding) await services.flagStore.setFlag('onboardingCompleted');
+  if (scenario && !scenario.showsOnboarding)
+    await services.flagStore.setFlag('onboardingCompleted');
   await scenario?.prepareServices?.(services);
 
   // The app shows its own screen for a failed start.
@@ -43,7 +44,9 @@ async function takeRequestedScenario(): Promise<Scenario | null> {
     return (await AsyncStorage.getItem(INITIALIZED_KEY)) ? null : SCENARIOS['first-launch'];
   }
   if (!(name in SCENARIOS)) {
-    throw new Error(`Unknown scenario=${name}; expected one of ${Object.keys(SCENARIOS).join(', ')}`);
+    throw new Error(
+      `Unknown scenario=${name}; expected one of ${Object.keys(SCENARIOS).join(', ')}`,
+    );
   }
   url.searchParams.delete('scenario');
   window.history.replaceState(null, '', url);

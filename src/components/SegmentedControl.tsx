@@ -32,7 +32,9 @@ export function SegmentedControl<Value extends string>({
           key={segment.value}
           role="tab"
           aria-selected={segment.value === selectedValue}
-          aria-label={segment.isLocked ? t('premiumLabel', { label: segment.label }) : segment.label}
+          aria-label={
+            segment.isLocked ? t('premiumLabel', { label: segment.label }) : segment.label
+          }
           haptic="selection"
           hitSlop={{ top: 6, bottom: 6 }}
           onPress={() => onSelect(segment.value)}
@@ -54,7 +56,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: 22, backgroundColor: colors.controlFill },
+  track: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: 22,
+    backgroundColor: colors.controlFill,
+  },
   segment: {
     flex: 1,
     minHeight: 32,

@@ -18,6 +18,8 @@ export type FileStore = {
   listDirectory: (path: string) => FileEntry[];
   createDirectory: (path: string) => void;
   readBytes: (path: string) => Promise<Uint8Array>;
+  /** Returns fewer bytes for a shorter file. */
+  readFirstBytes: (path: string, byteCount: number) => Uint8Array;
   writeBytes: (path: string, bytes: Uint8Array) => void;
   /** Keeps the content of an existing file. */
   openForAppend: (path: string) => AppendHandle;

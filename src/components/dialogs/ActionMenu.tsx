@@ -49,7 +49,9 @@ export function ActionMenu<Value>({ title, actions, onSelect }: Props<Value>) {
             style={styles.row}
             pressedStyle={styles.pressedRow}
           >
-            {icon && <Icon symbol={icon} color={isDestructive ? 'destructiveColor' : 'tintColor'} />}
+            {icon && (
+              <Icon symbol={icon} color={isDestructive ? 'destructiveColor' : 'tintColor'} />
+            )}
             <View style={styles.labels}>
               <AppText color={isDestructive ? 'destructiveLabelColor' : 'primaryLabelColor'}>
                 {label}

@@ -36,11 +36,19 @@ export function ToastHost() {
   if (Platform.OS !== 'ios') return toast;
   // A system sheet covers the root view, so the toast goes into the window itself.
   return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
   );
 }
 
-function ToastCard({ tone, title, message, action, isVisible }: ToastContent & { isVisible: boolean }) {
+function ToastCard({
+  tone,
+  title,
+  message,
+  action,
+  isVisible,
+}: ToastContent & { isVisible: boolean }) {
   const styles = useStyles();
   // The library renders the card without content before the first toast.
   if (!title) return null;

@@ -1,0 +1,74 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStore } from '../storage/FileStore';
+
+function getFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function getDirectory(path: string): Directory {
+  return new Directory(Paths.document, path);
+}
+
+function createDirectory(directory: Directory): void {
+  directory.create({ intermediates: true, idempotent: true });
+}
+
+function prepareDestination(path: string): File {
+  const file = getFile(path);
+  createDirectory(file.parentDirectory);
+  return file;
+}
+
+export function createFileStore(): FileStore {
+  const replace = { overwrite: true };
+  return {
+    getUri: (path) => getFile(path).uri,
+    getFileSize: (path) => {
+      const file = getFile(path);
+      return file.exists ? file.size : null;
+    },
+    listDirectory: (path) => {
+      const directory = getDirectory(path);
+      if (!directory.exists) return [];
+      return directory.list().map((entry) => ({
+        name: entry.name,
+        isDirectory: entry instanceof Directory,
+        sizeBytes: entry.size ?? 0,
+      }));
+    },
+    createDirectory: (path) => createDirectory(getDirectory(path)),
+    readBytes: (path) => getFile(path).bytes(),
+    readFirstBytes: (path, byteCount) => {
+      const file = getFile(path);
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        return handle.readBytes(Math.min(byteCount, file.size));
+      } finally {
+        handle.close();
+      }
+    },
+    writeBytes: (path, bytes) => {
+      const file = prepareDestination(path);
+      file.create(replace);
+      file.write(bytes);
+    },
+    openForAppend: (path) => {
+      const file = prepareDestination(path);
+      if (!file.exists) file.create();
+      const handle = file.open(FileMode.Append);
+      return { appendBytes: (bytes) => handle.writeBytes(bytes), closeFile: () => handle.close() };
+    },
+    moveFile: async (sourcePath, path) =>
+      getFile(sourcePath).move(prepareDestination(path), replace),
+    copyFile: async (sourcePath, path) =>
+      getFile(sourcePath).copy(prepareDestination(path), replace),
+    moveExternalFile: async (uri, path) => new File(uri).move(prepareDestination(path), replace),
+    copyExternalFile: async (uri, path) => new File(uri).copy(prepareDestination(path), replace),
+    deletePath: (path) => {
+      const { exists, isDirectory } = Paths.info(getFile(path).uri);
+      if (exists) (isDirectory ? getDirectory(path) : getFile(path)).delete();
+    },
+    getFreeBytes: () => Paths.availableDiskSpace,
+  };
+}

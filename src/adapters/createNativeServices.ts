@@ -1,0 +1,35 @@
+import type { Services } from '../services';
+import { createAssistantServices } from './assistant/createAssistantServices';
+import { createAudioSession } from './audio/createAudioSession';
+import { createMicrophone } from './audio/createMicrophone';
+import { createCameraServices } from './camera/createCameraServices';
+import { createClipServices } from './clips/createClipServices';
+import { createCommandServices } from './commands/createCommandServices';
+import { createAppLifecycle } from './createAppLifecycle';
+import { createCommonServices } from './createCommonServices';
+import { createFileStore } from './createFileStore';
+import { createPermissionService } from './createPermissionService';
+import { createNativeMediaEngine } from './media/createNativeMediaEngine';
+import { createPlaybackServices } from './playback/createPlaybackServices';
+import { createTranscriptionServices } from './transcription/createTranscriptionServices';
+
+export function createNativeServices(): Services {
+  const commonServices = createCommonServices();
+  const fileStore = createFileStore();
+  const mediaEngine = createNativeMediaEngine(fileStore, commonServices.createId);
+  return {
+    ...commonServices,
+    fileStore,
+    mediaEngine,
+    appLifecycle: createAppLifecycle(),
+    permissionService: createPermissionService(),
+    microphone: createMicrophone(),
+    audioSession: createAudioSession(),
+    ...createCameraServices(fileStore),
+    ...createClipServices(),
+    ...createPlaybackServices(fileStore),
+    ...createTranscriptionServices(fileStore, mediaEngine),
+    ...createAssistantServices(),
+    ...createCommandServices(fileStore),
+  };
+}
