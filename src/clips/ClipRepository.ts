@@ -38,7 +38,7 @@ export function createClipRepository({ database, services }: ClipDependencies) {
 
   /** Does nothing for a deleted clip. */
   async function updateClip(clipId: string, changes: ClipChanges): Promise<void> {
-    await database.runTransaction(['clips', 'clip_search_texts'], async (transaction) => {
+    await database.runTransaction(['clips', 'clip_search_entries'], async (transaction) => {
       const storedClip = await readClip(transaction, clipId);
       if (!storedClip) return;
       const clip = { ...storedClip, ...changes };
@@ -57,7 +57,7 @@ export function createClipRepository({ database, services }: ClipDependencies) {
         ],
       );
       await transaction.runStatement(
-        'UPDATE clip_search_texts SET title = ?, notes = ? WHERE clip_id = ?',
+        'UPDATE clip_search_entries SET title = ?, notes = ? WHERE clip_id = ?',
         [normalizeSearchText(clip.title), normalizeSearchText(clip.notes), clipId],
       );
     });
@@ -83,6 +83,13 @@ export function createClipRepository({ database, services }: ClipDependencies) {
     return rows.map(parseClipRow);
   }
 
+  async function countClips(): Promise<number> {
+    const [{ clipCount }] = await database.readRows<{ clipCount: number }>(
+      'SELECT count(*) AS clipCount FROM clips',
+    );
+    return clipCount;
+  }
+
   /** Returns the peaks that were stored with the clip, or none for a deleted clip. */
   async function getPeaks(clipId: string): Promise<Uint8Array> {
     const rows = await database.readRows<{ peaks: Uint8Array | null }>(
@@ -97,6 +104,7 @@ export function createClipRepository({ database, services }: ClipDependencies) {
     updateClip,
     setFavorite,
     listClips,
+    countClips,
     getPeaks,
     /** Resolves with null for a deleted clip. */
     getClip: (clipId: string) => readClip(database, clipId),

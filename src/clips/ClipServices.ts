@@ -9,6 +9,8 @@ export type PickedFile = {
 export type FilePicker = {
   /** Resolves with an empty list when the user cancels. */
   pickMediaFiles: () => Promise<PickedFile[]>;
+  /** Removes any copy that the system made for the pick. The user's own file is never touched. */
+  releaseFile: (file: PickedFile) => void;
 };
 
 export type FileType = {

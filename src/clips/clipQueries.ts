@@ -1,6 +1,41 @@
-import { useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 
 import { useRuntime } from '../RuntimeContext';
+import type { ClipCursor, ClipFilter, ClipListItem, ClipPage } from './search/readClipPage';
+
+/** `data` is the clips of all loaded pages. It keeps the previous filter's until the new ones load. */
+export function useClipList(filter: ClipFilter) {
+  const { clips } = useRuntime();
+  return useInfiniteQuery({
+    queryKey: ['clipList', filter],
+    queryFn: ({ pageParam }) => clips.readClipPage(filter, pageParam),
+    initialPageParam: null as ClipCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    placeholderData: keepPreviousData,
+    // Each keystroke of a search is a filter of its own.
+    gcTime: 0,
+    meta: { tables: ['clips', 'tags', 'clip_tags'] },
+  });
+}
+
+function flattenPages({ pages }: InfiniteData<ClipPage>): ClipListItem[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function useClipCount() {
+  const { clips } = useRuntime();
+  return useQuery({
+    queryKey: ['clipCount'],
+    queryFn: clips.countClips,
+    meta: { tables: ['clips'] },
+  });
+}
 
 /** `data` is null for a deleted clip, and for a null `clipId`. */
 export function useClip(clipId: string | null) {

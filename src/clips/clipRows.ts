@@ -5,7 +5,8 @@ import type { Clip } from './Clip';
 export const CLIP_TABLES = [
   'clips',
   'clip_waveforms',
-  'clip_search_texts',
+  'clip_search_entries',
+  'transcript_search_texts',
   'clip_tags',
   'markers',
   'transcript_segments',

@@ -1,4 +1,4 @@
-import { MediaError, type OperationOptions } from '../media/MediaEngine';
+import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
 import { getClipPath } from '../storage/paths';
 import type { Clip, NewClip } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
@@ -20,15 +20,6 @@ export function createClipFileAdder(
 ) {
   const { fileStore, mediaEngine } = services;
 
-  /** A missing thumbnail does not justify losing the video, so a failure yields null. */
-  async function extractThumbnail(sourcePath: string, clipId: string): Promise<string | null> {
-    const thumbnailPath = getThumbnailPath(clipId);
-    return mediaEngine.extractThumbnail(sourcePath, thumbnailPath).then(
-      () => thumbnailPath,
-      () => null,
-    );
-  }
-
   /**
    * Turns the complete media file at `sourcePath` into a clip: reads its peaks, extracts its
    * thumbnail, moves it to the clips directory with the same extension, and inserts the rows.
@@ -47,7 +38,9 @@ export function createClipFileAdder(
       const peaks =
         draft.peaks ?? (await mediaEngine.readPeaks(sourcePath, { signal, onProgress }));
       const thumbnailPath =
-        draft.type === 'video' ? await extractThumbnail(sourcePath, draft.id) : null;
+        draft.type === 'video'
+          ? await tryExtractThumbnail(mediaEngine, sourcePath, draft.id)
+          : null;
       if (signal?.aborted) throw new MediaError('cancelled', `Cancelled: clipId=${draft.id}`);
       if (sourcePath !== filePath) await fileStore.moveFile(sourcePath, filePath);
       return await insertClip(
@@ -62,4 +55,17 @@ export function createClipFileAdder(
   }
 
   return { addClipFromFile };
+}
+
+/** Returns the thumbnail's path, or null after a failure, which does not justify losing the video. */
+export function tryExtractThumbnail(
+  mediaEngine: MediaEngine,
+  videoPath: string,
+  clipId: string,
+): Promise<string | null> {
+  const thumbnailPath = getThumbnailPath(clipId);
+  return mediaEngine.extractThumbnail(videoPath, thumbnailPath).then(
+    () => thumbnailPath,
+    () => null,
+  );
 }

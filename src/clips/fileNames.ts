@@ -1,5 +1,6 @@
 const THUMBNAILS_DIRECTORY = 'thumbnails';
-const EXTENSION_PATTERN = /\.([a-z0-9]{1,5})$/i;
+/** An extension contains a letter, so that `Take 1.2` has none. */
+const EXTENSION_PATTERN = /\.(?=\d*[a-z])([a-z\d]{1,5})$/i;
 
 export function getThumbnailPath(clipId: string): string {
   return `${THUMBNAILS_DIRECTORY}/${clipId}.jpg`;

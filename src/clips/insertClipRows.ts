@@ -5,7 +5,7 @@ import type { Clip, NewClip } from './Clip';
 import { JSON_LIST_SQL } from './clipRows';
 import { insertMarker } from './MarkerRepository';
 import { normalizeSearchText } from './search/normalizeSearchText';
-import { insertTranscriptSegments } from './TranscriptRepository';
+import { writeTranscript } from './TranscriptRepository';
 
 const OVERVIEW_PEAK_COUNT = 64;
 
@@ -47,8 +47,8 @@ export async function insertClipRows(
     peaks,
   ]);
   await transaction.runStatement(
-    'INSERT INTO clip_search_texts (clip_id, title, notes) VALUES (?, ?, ?)',
-    [clip.id, normalizeSearchText(clip.title), normalizeSearchText(clip.notes)],
+    'INSERT INTO clip_search_entries (created_at, clip_id, title, notes) VALUES (?, ?, ?, ?)',
+    [clip.createdAt, clip.id, normalizeSearchText(clip.title), normalizeSearchText(clip.notes)],
   );
   // The SELECT skips a tag that was deleted while the clip was rendering.
   await transaction.runStatement(
@@ -58,7 +58,9 @@ export async function insertClipRows(
   for (const marker of markers) {
     await insertMarker(transaction, { ...marker, id: createId(), clipId: clip.id });
   }
-  await insertTranscriptSegments(transaction, clip.id, transcriptSegments, createId);
+  if (transcriptSegments.length > 0) {
+    await writeTranscript(transaction, clip.id, transcriptSegments, createId);
+  }
   await insertActionItems(transaction, clip.id, actionItems, createId);
   return clip;
 }

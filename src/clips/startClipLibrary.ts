@@ -4,8 +4,11 @@ import { createClipRepository } from './ClipRepository';
 import { createClipDeleter } from './createClipDeleter';
 import { createClipFileAdder } from './createClipFileAdder';
 import { duplicateClip } from './duplicateClip';
+import { createClipImporter } from './importing/createClipImporter';
 import { createMarkerRepository } from './MarkerRepository';
 import { readStorageUsage } from './readStorageUsage';
+import { restoreOrphanedFiles, type ReservedClipIdReader } from './restoreOrphanedFiles';
+import { readClipPage, type ClipCursor, type ClipFilter } from './search/readClipPage';
 import { createClipSharer } from './sharing/createClipSharer';
 import { createTagRepository } from './TagRepository';
 import { createTranscriptRepository } from './TranscriptRepository';
@@ -30,6 +33,11 @@ export async function startClipLibrary(dependencies: ClipDependencies) {
     ...repositories,
     ...deleter,
     ...createClipSharer(dependencies),
+    importer: createClipImporter(dependencies, repositories),
+    readClipPage: (filter: ClipFilter, cursor: ClipCursor | null = null) =>
+      readClipPage(dependencies.database, filter, cursor),
+    restoreOrphanedFiles: (readReservedClipIds: ReservedClipIdReader) =>
+      restoreOrphanedFiles(dependencies, repositories, readReservedClipIds),
     duplicateClip: (clipId: string) => duplicateClip(dependencies, repositories, clipId),
     readStorageUsage: () => readStorageUsage(dependencies),
   };

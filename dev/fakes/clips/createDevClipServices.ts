@@ -20,6 +20,11 @@ export function createDevClipServices(fileStore: MemoryFileStore): ClipServices 
     );
   }
 
+  function releaseFile({ uri }: PickedFile): void {
+    fileStore.externalFiles.delete(uri);
+    URL.revokeObjectURL(uri);
+  }
+
   async function shareFile(uri: string): Promise<void> {
     const path = fileStore.getPath(uri);
     const link = document.createElement('a');
@@ -28,5 +33,5 @@ export function createDevClipServices(fileStore: MemoryFileStore): ClipServices 
     link.click();
   }
 
-  return { filePicker: { pickMediaFiles }, shareSheet: { shareFile } };
+  return { filePicker: { pickMediaFiles, releaseFile }, shareSheet: { shareFile } };
 }

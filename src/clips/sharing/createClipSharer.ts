@@ -5,7 +5,7 @@ import type { Clip } from '../Clip';
 import type { ClipDependencies } from '../ClipDependencies';
 import { getExtension } from '../fileNames';
 import { createSafeFileName } from './createSafeFileName';
-import { getFileType } from './getFileType';
+import { getFileType, getMediaFileType } from './getFileType';
 
 const SHARE_DIRECTORY = getTemporaryPath('share');
 
@@ -23,7 +23,7 @@ export function createClipSharer({ services }: ClipDependencies) {
   }
 
   /** Rejects with `InsufficientStorageError`, or `MediaError` with the code `missingFile`. */
-  async function shareClip(clip: Pick<Clip, 'title' | 'filePath'>): Promise<void> {
+  async function shareClip(clip: Pick<Clip, 'title' | 'type' | 'filePath'>): Promise<void> {
     const sizeBytes = fileStore.getFileSize(clip.filePath);
     if (sizeBytes === null)
       throw new MediaError('missingFile', `No file to share: filePath=${clip.filePath}`);
@@ -34,7 +34,7 @@ export function createClipSharer({ services }: ClipDependencies) {
     const extension = getExtension(clip.filePath);
     const sharePath = createSharePath(clip.title, extension);
     await fileStore.copyFile(clip.filePath, sharePath);
-    await shareSheet.shareFile(fileStore.getUri(sharePath), getFileType(extension));
+    await shareSheet.shareFile(fileStore.getUri(sharePath), getMediaFileType(extension, clip.type));
   }
 
   async function shareTextFile({ title, extension, text }: TextFile): Promise<void> {

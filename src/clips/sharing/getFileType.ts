@@ -1,3 +1,4 @@
+import type { ClipType } from '../Clip';
 import type { FileType } from '../ClipServices';
 
 const FILE_TYPES: Record<string, FileType | undefined> = {
@@ -19,6 +20,15 @@ const FILE_TYPES: Record<string, FileType | undefined> = {
   wav: { mimeType: 'audio/wav', uti: 'com.microsoft.waveform-audio' },
   webm: { mimeType: 'video/webm', uti: 'org.webmproject.webm' },
 };
+
+/** Containers whose MIME type depends on their tracks. */
+const AUDIO_OR_VIDEO_EXTENSIONS = ['3gp', 'mkv', 'mp4', 'ogg', 'webm'];
+
+export function getMediaFileType(extension: string, clipType: ClipType): FileType {
+  const { mimeType, uti } = getFileType(extension);
+  const dependsOnTracks = AUDIO_OR_VIDEO_EXTENSIONS.includes(extension);
+  return { mimeType: dependsOnTracks ? `${clipType}/${mimeType.split('/')[1]}` : mimeType, uti };
+}
 
 export function getFileType(extension: string): FileType {
   return FILE_TYPES[extension] ?? { mimeType: 'application/octet-stream', uti: 'public.data' };

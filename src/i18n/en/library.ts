@@ -1,4 +1,5 @@
 export const library = {
   untitledClip: 'Untitled clip',
+  recoveredClip: 'Recovered clip',
   duplicateTitle: '{{title}} copy',
 } as const;

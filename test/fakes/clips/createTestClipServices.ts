@@ -14,6 +14,7 @@ function createFakeFilePicker(fileStore: MemoryFileStore) {
   let selection: PickedFile[] = [];
   return {
     pickMediaFiles: async () => selection.splice(0),
+    releaseFile: ({ uri }: PickedFile) => void fileStore.externalFiles.delete(uri),
     /** Sets the result of the next pick, as content by file name. Without it, the user cancels. */
     selectFiles: (files: Record<string, Uint8Array>) => {
       selection = Object.entries(files).map(([name, bytes]) => {

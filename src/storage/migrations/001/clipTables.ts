@@ -27,12 +27,21 @@ CREATE TABLE clip_waveforms (
   peaks BLOB NOT NULL
 );
 
--- One row for each clip. The text is from normalizeSearchText.
-CREATE TABLE clip_search_texts (
-  clip_id TEXT PRIMARY KEY NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
+-- The text in both search tables is from normalizeSearchText. This table has one row for each clip,
+-- stored in the order of the results, so that a search is one sequential scan.
+CREATE TABLE clip_search_entries (
+  created_at TEXT NOT NULL,
+  clip_id TEXT NOT NULL UNIQUE REFERENCES clips (id) ON DELETE CASCADE,
   title TEXT NOT NULL,
   notes TEXT NOT NULL,
-  transcript TEXT NOT NULL DEFAULT ''
+  -- A Bloom filter of the transcript's substrings; see textSignature.ts.
+  transcript_signature BLOB,
+  PRIMARY KEY (created_at, clip_id)
+) WITHOUT ROWID;
+
+CREATE TABLE transcript_search_texts (
+  clip_id TEXT PRIMARY KEY NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
+  text TEXT NOT NULL
 );
 
 -- The files of deleted clips, until they are removed from the disk.
@@ -69,7 +78,10 @@ CREATE TABLE transcript_segments (
   start_ms INTEGER NOT NULL,
   end_ms INTEGER NOT NULL,
   text TEXT NOT NULL,
-  language TEXT NOT NULL
+  language TEXT NOT NULL,
+  -- The segment's range in transcript_search_texts.text, in code points.
+  search_start INTEGER NOT NULL,
+  search_end INTEGER NOT NULL
 );
 CREATE INDEX transcript_segments_by_clip ON transcript_segments (clip_id, start_ms);
 
