@@ -8,7 +8,7 @@ export type ActionItemRepository = ReturnType<typeof createActionItemRepository>
 export function createActionItemRepository({ database, services }: ClipDependencies) {
   async function listActionItems(clipId: string): Promise<ActionItem[]> {
     const rows = await database.readRows<Omit<ActionItem, 'done'> & { done: number }>(
-      'SELECT id, clip_id AS clipId, text, done FROM action_items WHERE clip_id = ? ORDER BY sort_index',
+      'SELECT id, clip_id AS clipId, text, done, source FROM action_items WHERE clip_id = ? ORDER BY sort_index',
       [clipId],
     );
     return rows.map((row) => ({ ...row, done: row.done === 1 }));
@@ -44,10 +44,10 @@ export async function insertActionItems(
   items: readonly NewActionItem[],
   createId: () => string,
 ): Promise<void> {
-  for (const [sortIndex, { text, done }] of items.entries()) {
+  for (const [sortIndex, { text, done, source = 'device' }] of items.entries()) {
     await transaction.runStatement(
-      'INSERT INTO action_items (id, clip_id, sort_index, text, done) VALUES (?, ?, ?, ?, ?)',
-      [createId(), clipId, sortIndex, text, Number(done)],
+      'INSERT INTO action_items (id, clip_id, sort_index, text, done, source) VALUES (?, ?, ?, ?, ?, ?)',
+      [createId(), clipId, sortIndex, text, Number(done), source],
     );
   }
 }

@@ -1,5 +1,7 @@
 export type ClipType = 'audio' | 'video';
 export type TranscriptStatus = 'none' | 'pending' | 'done' | 'failed' | 'unsupported';
+/** Where the assistant's result was made. */
+export type AssistantSource = 'device' | 'cloud';
 
 export type Clip = {
   id: string;
@@ -17,7 +19,7 @@ export type Clip = {
   tagIds: string[];
   transcriptStatus: TranscriptStatus;
   summary: string | null;
-  summarySource: 'device' | 'cloud' | null;
+  summarySource: AssistantSource | null;
   sizeBytes: number;
   /** A JPEG, relative to the document directory. Null for audio, or when extraction failed. */
   thumbnailPath: string | null;
@@ -48,11 +50,18 @@ export type TranscriptSegment = {
   language: string;
 };
 
-export type ActionItem = { id: string; clipId: string; text: string; done: boolean };
+export type ActionItem = {
+  id: string;
+  clipId: string;
+  text: string;
+  done: boolean;
+  source: AssistantSource;
+};
 
 export type NewMarker = Pick<Marker, 'offsetMs' | 'label'>;
 export type NewTranscriptSegment = Omit<TranscriptSegment, 'id' | 'clipId'>;
-export type NewActionItem = Pick<ActionItem, 'text' | 'done'>;
+/** `source` defaults to `device`. */
+export type NewActionItem = Pick<ActionItem, 'text' | 'done'> & { source?: AssistantSource };
 
 /**
  * A clip to insert. `createdAt` defaults to now. `transcriptStatus` defaults to `done` when

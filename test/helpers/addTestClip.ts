@@ -1,4 +1,5 @@
-import type { Clip, NewClip } from '../../src/clips/Clip';
+import { createFakeAudio, createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
+import type { Clip, ClipType, NewClip } from '../../src/clips/Clip';
 import { PEAK_INTERVAL_MS } from '../../src/media/peaks';
 import { getClipPath } from '../../src/storage/paths';
 import type { TestRuntime } from './startTestRuntime';
@@ -6,7 +7,7 @@ import type { TestRuntime } from './startTestRuntime';
 export type TestClipOptions = Partial<NewClip> & {
   /** Tags to assign. Each is created unless it exists. */
   tagNames?: string[];
-  /** The content of the media file. */
+  /** The content of the media file. The default is a tone of `durationMs`. */
   bytes?: Uint8Array;
 };
 
@@ -17,7 +18,7 @@ export async function addTestClip(
 ): Promise<Clip> {
   const { id = services.createId(), type = 'audio', durationMs = 60_000 } = overrides;
   const filePath = getClipPath(id, type === 'audio' ? 'm4a' : 'mp4');
-  const content = bytes ?? new Uint8Array(1000);
+  const content = bytes ?? createMediaFile(type, durationMs);
   services.fileStore.writeBytes(filePath, content);
 
   const tagIds: string[] = [];
@@ -38,4 +39,8 @@ export async function addTestClip(
     peaks: new Uint8Array(Math.ceil(durationMs / PEAK_INTERVAL_MS)).fill(128),
     ...overrides,
   });
+}
+
+function createMediaFile(type: ClipType, durationMs: number): Uint8Array {
+  return type === 'audio' ? createFakeAudio({ durationMs }) : createFakeVideo({ durationMs });
 }

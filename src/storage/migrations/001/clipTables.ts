@@ -90,7 +90,8 @@ CREATE TABLE action_items (
   clip_id TEXT NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
   sort_index INTEGER NOT NULL,
   text TEXT NOT NULL,
-  done INTEGER NOT NULL DEFAULT 0
+  done INTEGER NOT NULL DEFAULT 0,
+  source TEXT NOT NULL CHECK (source IN ('device', 'cloud'))
 );
 CREATE INDEX action_items_by_clip ON action_items (clip_id, sort_index);
 `;
