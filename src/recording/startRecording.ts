@@ -1,3 +1,104 @@
-export async function startRecording(_dependencies: object) {
-  return {};
+import { createStore } from 'zustand';
+
+import { getTierLimits } from '../billing/getTierLimits';
+import type { EntitlementRepository } from '../billing/loadEntitlement';
+import type { ClipFileAdder } from '../clips/createClipFileAdder';
+import type { MediaEngine } from '../media/MediaEngine';
+import type { SettingsRepository } from '../settings/loadSettings';
+import type { Database } from '../storage/Database';
+import type { FileStore } from '../storage/FileStore';
+import { BUFFER_DIRECTORY } from '../storage/paths';
+import type { AppLifecycle } from '../utils/AppLifecycle';
+import type { AudioSession } from './AudioSession';
+import { restoreBuffer } from './buffer/restoreBuffer';
+import { SegmentStore } from './buffer/SegmentStore';
+import { BufferRangeSelector } from './BufferRangeSelector';
+import type { Camera } from './CameraServices';
+import { createSessionStore } from './createSessionStore';
+import type { Microphone } from './Microphone';
+import { Recorder } from './Recorder';
+import type { RecordingMode } from './RecorderSession';
+import { ClipRenderer } from './saving/ClipRenderer';
+import { listSaveJobs } from './saving/saveJobRepository';
+import { SaveQueue } from './saving/SaveQueue';
+import { StorageMonitor } from './StorageMonitor';
+import { VideoCapture } from './video/VideoCapture';
+
+type Dependencies = {
+  services: {
+    fileStore: FileStore;
+    createId: () => string;
+    appLifecycle: AppLifecycle;
+    mediaEngine: MediaEngine;
+    microphone: Microphone;
+    audioSession: AudioSession;
+    camera: Camera;
+  };
+  database: Database;
+  settings: SettingsRepository;
+  entitlement: EntitlementRepository;
+  clips: ClipFileAdder;
+  playback: { setCaptureActive: (isActive: boolean) => void };
+};
+
+export type Recording = Awaited<ReturnType<typeof startRecording>>;
+
+/** Restores the buffer and the save jobs of the previous launch. Never starts the microphone. */
+export async function startRecording(dependencies: Dependencies) {
+  const { services, database, settings, entitlement, clips, playback } = dependencies;
+  const { fileStore, audioSession, appLifecycle } = services;
+  fileStore.createDirectory(BUFFER_DIRECTORY);
+  audioSession.excludeFromBackup(fileStore.getUri(BUFFER_DIRECTORY));
+
+  const storage = { database, fileStore, segments: new SegmentStore(fileStore) };
+  const videoCapture = new VideoCapture(services.camera, storage);
+  const renderer = new ClipRenderer(storage, services.mediaEngine, clips);
+  const saveQueue = new SaveQueue(
+    { storage, renderer, videoCapture, audioSession },
+    await listSaveJobs(database),
+  );
+  const restoredBuffer = await restoreBuffer(storage);
+  // Only now do the jobs and the buffer both retain their ranges.
+  storage.segments.deleteUnretainedFiles();
+
+  const storageMonitor = new StorageMonitor(fileStore);
+  appLifecycle.addStateListener(() => storageMonitor.checkFreeSpace());
+  database.addChangeListener((changedTables) => {
+    if (changedTables.includes('clips')) storageMonitor.checkFreeSpace();
+  });
+
+  const recorder = new Recorder(
+    { ...services, storage, videoCapture, storageMonitor, playback },
+    restoredBuffer,
+  );
+  const clipLength = {
+    store: createStore(() => ({ lengthSec: settings.store.getState().defaultClipSec })),
+  };
+
+  /** A buffer keeps its mode, also after a refund. */
+  function applyMode(mode: RecordingMode): void {
+    if (recorder.buffer || recorder.isCapturing()) return;
+    const { lockedFeatures } = getTierLimits(entitlement.store.getState());
+    recorder.setMode(lockedFeatures.includes('video') ? 'audio' : mode);
+  }
+
+  applyMode(settings.store.getState().defaultMode);
+  entitlement.store.subscribe(() => applyMode(recorder.store.getState().mode));
+  settings.store.subscribe(({ defaultMode, defaultClipSec }, previous) => {
+    if (defaultMode !== previous.defaultMode) applyMode(defaultMode);
+    if (defaultClipSec !== previous.defaultClipSec) {
+      clipLength.store.setState({ lengthSec: defaultClipSec });
+    }
+  });
+
+  const parts = { recorder, saveQueue, videoCapture, storageMonitor, clipLength };
+  return {
+    ...parts,
+    sessionStore: createSessionStore({ ...parts, settings, entitlement }),
+    liveStore: recorder.liveStore,
+    applyMode,
+    /** Returns null without a buffer. The caller must call `closeSelector`. */
+    openRangeSelector: () =>
+      recorder.buffer && new BufferRangeSelector({ ...services, storage }, recorder.buffer),
+  };
 }

@@ -1,1 +1,4 @@
-export const recording = {} as const;
+export const recording = {
+  marker: 'Marker',
+  resumeMarker: 'Resumed',
+} as const;

@@ -1,5 +1,1 @@
-import type { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
-
-export function createTestCameraServices(_fileStore: MemoryFileStore) {
-  return {};
-}
+export { createDevCameraServices as createTestCameraServices } from '../../../dev/fakes/camera/createDevCameraServices';
