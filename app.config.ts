@@ -10,7 +10,8 @@ const PERMISSION_TEXTS = {
   microphone:
     'Aftertake records with the microphone so that you can save a moment after it happens.',
   camera: 'Aftertake uses the camera while you record video.',
-  speech: 'Aftertake turns your clips into searchable text on this device.',
+  speech:
+    'Aftertake turns your clips into searchable text on this device. Audio is never uploaded.',
 };
 
 const environmentSchema = z.object({
@@ -112,6 +113,8 @@ export default function createConfig(): ExpoConfig {
         'expo-speech-recognition',
         {
           speechRecognitionPermission: PERMISSION_TEXTS.speech,
+          // Android System Intelligence, the on-device recognizer.
+          androidSpeechServicePackages: ['com.google.android.as'],
           microphonePermission: PERMISSION_TEXTS.microphone,
         },
       ],

@@ -1,7 +1,6 @@
 module.exports = {
   dependencies: {
-    // The app uses these libraries on iOS only.
-    '@react-native-ai/apple': { platforms: { android: null } },
+    // The app uses this library on iOS only; Wear OS has its own link.
     'react-native-watch-connectivity': { platforms: { android: null } },
   },
 };

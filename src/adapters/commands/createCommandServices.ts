@@ -1,6 +1,21 @@
+import { createLockScreen } from './createLockScreen';
+import { RemoteCommandsModule } from '../../../modules/remote-commands';
 import type { CommandServices } from '../../commands/CommandServices';
+import type { RemoteRequestHandler } from '../../commands/remote/RemoteRequest';
 import type { FileStore } from '../../storage/FileStore';
 
 export function createCommandServices(_fileStore: FileStore): CommandServices {
-  return {};
+  const { recordingIndicator, addButtonListener } = createLockScreen();
+
+  function setRequestHandler(handleRequest: RemoteRequestHandler): void {
+    RemoteCommandsModule.addListener('onRequest', async (request) => {
+      const reply = await handleRequest(request, request.trigger);
+      if (!reply) return;
+      await RemoteCommandsModule.sendReply(reply.requestId, reply.isSuccess, reply.message);
+    });
+    // The indicator itself shows the result of a button.
+    addButtonListener?.((payload) => void handleRequest(payload, 'lockScreen'));
+  }
+
+  return { remoteRequestSource: { setRequestHandler }, recordingIndicator };
 }

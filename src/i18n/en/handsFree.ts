@@ -1,1 +1,47 @@
-export const handsFree = {} as const;
+export const handsFree = {
+  replies: {
+    started: 'Recording started',
+    resumed: 'Recording resumed',
+    alreadyRecording: 'Already recording',
+    stopped: 'Recording stopped',
+    notRecording: 'Not recording',
+    added: 'Marker added',
+    saved: {
+      recording: 'Saved the last {{length}}',
+      resuming: 'Saved the last {{length}}',
+      paused: 'Saved the last {{length}}. Recording is paused.',
+      stopped: 'Saved the last {{length}}. Recording has stopped.',
+    },
+    failed: 'Couldn’t save the clip. Open Aftertake to try again.',
+    requestFailed: 'That didn’t work. Try again.',
+    invalidLength: 'Choose a clip length in Aftertake, then try again.',
+    insufficientStorage: 'Not enough storage. Free up space, then try again.',
+    microphoneUnavailable: 'The microphone isn’t available. Open Aftertake to try again.',
+    needsForeground: 'Open Aftertake on your phone to start recording.',
+    needsBufferDecision: 'Open Aftertake to save or discard the earlier recording first.',
+    premiumRequired: 'This needs Premium. Open Aftertake to learn more.',
+    permissionDenied: {
+      microphone: 'Allow Aftertake to use the microphone in Settings.',
+      camera: 'Allow Aftertake to use the camera in Settings.',
+    },
+  },
+  indicator: {
+    states: { recording: 'Recording', stopped: 'Recording stopped' },
+    interruptions: {
+      call: 'Paused for a call',
+      otherApp: 'Paused: microphone in use',
+      noSignal: 'Paused: microphone stopped',
+      systemReset: 'Paused: audio restarted',
+      storageFull: 'Paused: storage is full',
+      background: 'Paused: video needs the app open',
+      cameraError: 'Paused: camera stopped',
+    },
+    recordingHint: 'Save a clip when something is worth keeping',
+    pausedHint: 'You can still save what was recorded',
+    saving: 'Saving clip…',
+    clipSaved: 'Saved a {{length}} clip at {{time}}',
+    markerAdded: 'Marker added at {{time}}',
+    stale: 'Open Aftertake to check on your recording',
+    buttons: { save: 'Save Clip · {{length}}', marker: 'Marker', start: 'Resume', stop: 'Stop' },
+  },
+} as const;

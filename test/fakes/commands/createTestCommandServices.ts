@@ -1,5 +1,1 @@
-import type { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
-
-export function createTestCommandServices(_fileStore: MemoryFileStore) {
-  return {};
-}
+export { createDevCommandServices as createTestCommandServices } from '../../../dev/fakes/commands/createDevCommandServices';

@@ -1,0 +1,3 @@
+import type { LockScreen } from './LockScreen';
+
+export function createLockScreen(): LockScreen;
