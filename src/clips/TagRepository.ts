@@ -91,7 +91,7 @@ function parseTagName(name: string, otherTags: readonly Tag[]): string {
   return normalizeTagName(name);
 }
 
-function findLeastUsedColor(tags: readonly Tag[]): TagColor {
+export function findLeastUsedColor(tags: readonly Tag[]): TagColor {
   const useCounts = TAG_COLORS.map((color) => tags.filter((tag) => tag.color === color).length);
   return TAG_COLORS[useCounts.indexOf(Math.min(...useCounts))];
 }

@@ -19,7 +19,7 @@ export function normalizeTagName(name: string): string {
   return name.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-export function findTagByName(tags: readonly Tag[], name: string): Tag | undefined {
+function findTagByName(tags: readonly Tag[], name: string): Tag | undefined {
   const foldedName = foldCase(normalizeTagName(name));
   return tags.find((tag) => foldCase(tag.name) === foldedName);
 }
