@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { ImportScreen as default } from '../src/screens/import/ImportScreen';

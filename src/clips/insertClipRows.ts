@@ -1,13 +1,11 @@
-import { resamplePeaks } from '../media/peaks';
 import type { Transaction } from '../storage/Database';
 import { insertActionItems } from './ActionItemRepository';
 import type { Clip, NewClip } from './Clip';
 import { JSON_LIST_SQL } from './clipRows';
+import { createOverviewPeaks } from './createOverviewPeaks';
 import { insertMarker } from './MarkerRepository';
 import { normalizeSearchText } from './search/normalizeSearchText';
 import { writeTranscript } from './TranscriptRepository';
-
-const OVERVIEW_PEAK_COUNT = 64;
 
 /** Inserts `newClip` into every table of `CLIP_TABLES`. */
 export async function insertClipRows(
@@ -39,7 +37,7 @@ export async function insertClipRows(
       clip.summarySource,
       clip.sizeBytes,
       clip.thumbnailPath,
-      resamplePeaks(peaks, OVERVIEW_PEAK_COUNT),
+      createOverviewPeaks(peaks),
     ],
   );
   await transaction.runStatement('INSERT INTO clip_waveforms (clip_id, peaks) VALUES (?, ?)', [

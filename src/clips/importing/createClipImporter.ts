@@ -1,24 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import type { Clip } from '../Clip';
 import type { ClipDependencies } from '../ClipDependencies';
 import type { PickedFile } from '../ClipServices';
 import type { ClipFileAdder } from '../createClipFileAdder';
-import { getImportFailure, importFile, type ImportFailure } from './importFile';
-
-export type ImportState =
-  | { status: 'waiting' }
-  | { status: 'importing'; fraction: number }
-  | { status: 'imported'; clip: Clip }
-  | { status: 'failed'; failure: ImportFailure }
-  | { status: 'cancelled' };
-
-export type ImportItem = { id: string; fileName: string; state: ImportState };
-
-export function isImportPending({ state }: ImportItem): boolean {
-  return state.status === 'waiting' || state.status === 'importing';
-}
+import { getImportFailure, importFile } from './importFile';
+import { isImportPending, type ImportItem, type ImportState } from './ImportItem';
 
 /** Imports one file at a time. It lives outside React, so an import outlasts its screen. */
 export function createClipImporter(dependencies: ClipDependencies, adder: ClipFileAdder) {
@@ -91,5 +78,10 @@ export function createClipImporter(dependencies: ClipDependencies, adder: ClipFi
       setItemState(id, { status: 'cancelled' });
   }
 
-  return { store, pickFiles, importFiles, cancelImport };
+  /** Does nothing while a file is pending. */
+  function clearResults(): void {
+    if (!store.getState().items.some(isImportPending)) store.setState({ items: [] });
+  }
+
+  return { store, pickFiles, importFiles, cancelImport, clearResults };
 }

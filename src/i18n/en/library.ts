@@ -22,7 +22,6 @@ export const library = {
     spokenMatch: 'Said at {{position}}: {{text}}',
     notesMatch: 'In notes: {{text}}',
     missingFile: 'File is missing',
-    playbackFailed: 'This clip couldn’t be played. Tap play to try again.',
   },
   empty: {
     title: 'No clips yet',
@@ -99,7 +98,7 @@ export const library = {
     importedTitle_one: '{{count, number}} clip imported',
     importedTitle_other: '{{count, number}} clips imported',
     nothingImported: 'Nothing imported',
-    successMessage: 'Your original files are unchanged.',
+    originalsMessage: 'Your original files are unchanged.',
     failedCount_one: '{{count, number}} file couldn’t be imported.',
     failedCount_other: '{{count, number}} files couldn’t be imported.',
     statuses: { waiting: 'Waiting', importing: 'Importing', cancelled: 'Stopped' },
