@@ -1,5 +1,6 @@
-import { useSettings } from '../settings/useSettings';
+import { useAssistantMode } from './useAssistant';
 
+/** True without premium too: the tab then shows its locked state. */
 export function useIsAssistantVisible(): boolean {
-  return useSettings().assistantEnabled;
+  return useAssistantMode() !== 'hidden';
 }

@@ -1,1 +1,6 @@
-export type TranscriptionServices = object;
+import type { Transcriber } from './Transcriber';
+
+export type TranscriptionServices = {
+  transcriber: Transcriber;
+  copyToClipboard: (text: string) => Promise<void>;
+};

@@ -1,5 +1,11 @@
+import { setStringAsync } from 'expo-clipboard';
+
 import type { MemoryFileStore } from '../MemoryFileStore';
+import { SampleTranscriber } from './SampleTranscriber';
 
 export function createDevTranscriptionServices(_fileStore: MemoryFileStore) {
-  return {};
+  return {
+    transcriber: new SampleTranscriber(),
+    copyToClipboard: async (text: string) => void (await setStringAsync(text)),
+  };
 }

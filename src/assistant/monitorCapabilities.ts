@@ -1,0 +1,40 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { AppLifecycle } from '../utils/AppLifecycle';
+import type { AssistantServices } from './AssistantServices';
+import type { AssistantCapabilities } from './getAssistantMode';
+
+export type CapabilityMonitor = {
+  store: StoreApi<AssistantCapabilities>;
+  refreshCapabilities: () => Promise<void>;
+};
+
+export function monitorCapabilities(
+  services: AssistantServices & { appLifecycle: AppLifecycle },
+): CapabilityMonitor {
+  const { deviceAssistant, cloudAssistant, networkMonitor, appLifecycle } = services;
+  const store = createStore<AssistantCapabilities>(() => ({
+    hasDeviceModel: false,
+    hasCloudEndpoint: cloudAssistant !== null,
+    isOnline: false,
+  }));
+
+  async function refreshCapabilities(): Promise<void> {
+    const [availability, isOnline] = await Promise.all([
+      // ML Kit rejects on a device without AICore.
+      deviceAssistant.getAvailability().catch(() => 'unavailable'),
+      networkMonitor.isOnline().catch(() => false),
+    ]);
+    store.setState({ hasDeviceModel: availability !== 'unavailable', isOnline });
+  }
+
+  // Not awaited: a slow system service must not delay the launch.
+  void refreshCapabilities();
+  networkMonitor.addChangeListener((isOnline) => store.setState({ isOnline }));
+  // The user can turn the system's model on or off while the app is in the background.
+  appLifecycle.addStateListener((state) => {
+    if (state === 'active') void refreshCapabilities();
+  });
+
+  return { store, refreshCapabilities };
+}
