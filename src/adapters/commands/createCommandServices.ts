@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createLockScreen } from './createLockScreen';
 import { RemoteCommandsModule } from '../../../modules/remote-commands';
 import type { CommandServices } from '../../commands/CommandServices';
@@ -17,5 +19,9 @@ export function createCommandServices(_fileStore: FileStore): CommandServices {
     addButtonListener?.((payload) => void handleRequest(payload, 'lockScreen'));
   }
 
-  return { remoteRequestSource: { setRequestHandler }, recordingIndicator };
+  return {
+    handsFreePlatform: Platform.OS === 'android' ? 'android' : 'ios',
+    remoteRequestSource: { setRequestHandler },
+    recordingIndicator,
+  };
 }

@@ -44,4 +44,93 @@ export const handsFree = {
     stale: 'Open Aftertake to check on your recording',
     buttons: { save: 'Save Clip · {{length}}', marker: 'Marker', start: 'Resume', stop: 'Stop' },
   },
+  help: {
+    title: 'Shortcuts',
+    heading: 'Keep a moment without opening the app',
+    introduction:
+      'While Aftertake records, each of these saves the last {{length}}, the length selected on Record.',
+    siri: {
+      title: 'Siri',
+      save: '“Save a clip in Aftertake”',
+      start: '“Start recording in Aftertake”',
+      stop: '“Stop recording in Aftertake”',
+      footer:
+        'No setup needed. Recording pauses while Siri listens and resumes after Save Clip. Starting opens the app.',
+    },
+    actionButton: {
+      title: 'Action button',
+      steps: [
+        'Open the Settings app and tap Action Button.',
+        'Swipe to Shortcut, then tap Choose a Shortcut.',
+        'Tap Aftertake, then Save Clip.',
+      ],
+      footer:
+        'Press and hold the button to save. No Action button? Add Save Clip to a shortcut, then choose it in Settings > Accessibility > Touch > Back Tap.',
+    },
+    shortcutsApp: {
+      title: 'Shortcuts and automations',
+      steps: [
+        'Open the Shortcuts app and tap +.',
+        'Search the actions for Aftertake.',
+        'Add Save Clip, Start Recording or Stop Recording.',
+      ],
+      footer: 'The same actions work in automations, such as tapping an NFC tag.',
+    },
+    liveActivity: {
+      title: 'Lock Screen',
+      steps: [
+        'Start recording, then lock your phone.',
+        'Tap Save Clip, Marker or Stop. When unlocked, touch and hold the Dynamic Island.',
+      ],
+      footer:
+        'The buttons need iOS 17 or later. If nothing appears, turn on Live Activities for Aftertake in the Settings app.',
+    },
+    appleWatch: {
+      title: 'Apple Watch',
+      steps: [
+        'In the Watch app on your iPhone, install Aftertake under Available Apps.',
+        'Open Aftertake on your watch and tap Save Clip.',
+      ],
+      footer: 'The watch saves your default clip length.',
+    },
+    assistant: {
+      title: 'Google Assistant',
+      save: '“Open save clip in Aftertake”',
+      start: '“Open start recording in Aftertake”',
+      stop: '“Open stop recording in Aftertake”',
+      footer:
+        'Aftertake asks for one tap to confirm, so that no other app can control the microphone.',
+    },
+    notification: {
+      title: 'Lock screen',
+      steps: [
+        'Start recording, then lock your phone.',
+        'Expand the Aftertake notification and tap Save Clip, Marker or Stop.',
+      ],
+      footer: 'If nothing appears, allow notifications for Aftertake in the Settings app.',
+    },
+    tile: {
+      title: 'Quick Settings',
+      steps: [
+        'Swipe down twice from the top of the screen.',
+        'Tap the pencil to edit your tiles.',
+        'Add the Save Clip tile.',
+      ],
+      footer: 'The tile lights up while Aftertake records.',
+    },
+    launcher: {
+      title: 'Home screen and routines',
+      steps: [
+        'Touch and hold the Aftertake icon.',
+        'Tap Save Clip, Start Recording or Stop Recording, or drag one to your home screen.',
+      ],
+      footer:
+        'Routines that offer app shortcuts, such as Samsung’s Modes and Routines, list them too.',
+    },
+    wearOs: {
+      title: 'Wear OS watch',
+      steps: ['Install Aftertake from the Play Store on your watch.', 'Open it and tap Save Clip.'],
+      footer: 'The watch saves your default clip length.',
+    },
+  },
 } as const;
