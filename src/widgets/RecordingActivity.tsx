@@ -37,14 +37,14 @@ function RecordingActivity(
   const colors = {
     surface: '#111113',
     label: '#FFFFFF',
-    secondaryLabel: '#98989F',
+    secondaryLabel: '#A1A1A8',
     recording: '#FF453A',
     paused: '#FF9F0A',
-    primaryFill: '#0A6FDB',
+    primaryFill: '#0071E3',
     controlFill: '#2C2C2E',
   };
   const symbols = {
-    save: 'scissors',
+    save: 'square.and.arrow.down',
     marker: 'flag.fill',
     start: 'record.circle',
     stop: 'stop.fill',

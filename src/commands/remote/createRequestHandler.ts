@@ -79,10 +79,7 @@ export function createRequestHandler(
       if (isRequestStale(request)) return null;
     }
 
-    // The sender waits for a reply, so a failed database write becomes one.
-    const result = await runCommand(request, trigger).catch((): RemoteResult => ({
-      status: 'requestFailed',
-    }));
+    const result = await runCommand(request, trigger);
     onResult(request, result);
     return { requestId: request.requestId, ...describeResult(result) };
   };
