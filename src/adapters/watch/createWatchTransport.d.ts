@@ -1,0 +1,1 @@
+export { createWatchTransport } from './createWatchTransport.ios';
