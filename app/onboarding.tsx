@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { OnboardingScreen as default } from '../src/screens/onboarding/OnboardingScreen';

@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { PaywallScreen as default } from '../src/screens/paywall/PaywallScreen';

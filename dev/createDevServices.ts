@@ -6,12 +6,23 @@ import { createDevClipServices } from './fakes/clips/createDevClipServices';
 import { createDevCommandServices } from './fakes/commands/createDevCommandServices';
 import { createFakeAppLifecycle } from './fakes/FakeAppLifecycle';
 import { createFakeAudioSession } from './fakes/FakeAudioSession';
+import { createFakeBilling } from './fakes/FakeBilling';
 import { createFakePermissionService } from './fakes/FakePermissionService';
 import { createBrowserMediaEngine } from './fakes/media/createBrowserMediaEngine';
 import type { MemoryFileStore } from './fakes/MemoryFileStore';
 import { createDevPlaybackServices } from './fakes/playback/createDevPlaybackServices';
 import { createBrowserMicrophone } from './fakes/recording/createBrowserMicrophone';
 import { createDevTranscriptionServices } from './fakes/transcription/createDevTranscriptionServices';
+
+/** Survives a reload, as a store account does. */
+const browserStoreAccount = {
+  get ownsPremium() {
+    return localStorage.getItem('ownsPremium') === 'true';
+  },
+  set ownsPremium(value) {
+    localStorage.setItem('ownsPremium', String(value));
+  },
+};
 
 export type DevServices = ReturnType<typeof createDevServices>;
 
@@ -22,6 +33,7 @@ export function createDevServices(fileStore: MemoryFileStore) {
     appLifecycle: createFakeAppLifecycle(),
     permissionService: createFakePermissionService(),
     mediaEngine: createBrowserMediaEngine(fileStore),
+    billing: createFakeBilling(browserStoreAccount),
     microphone: createBrowserMicrophone(),
     audioSession: createFakeAudioSession(),
     ...createDevCameraServices(fileStore),

@@ -1,4 +1,5 @@
 import type { AssistantServices } from './assistant/AssistantServices';
+import type { Billing } from './billing/Billing';
 import type { ClipServices } from './clips/ClipServices';
 import type { CommandServices } from './commands/CommandServices';
 import type { MediaEngine } from './media/MediaEngine';
@@ -23,6 +24,7 @@ type CoreServices = {
   deviceLanguage: string;
   appVersion: string;
   permissionService: PermissionService;
+  billing: Billing;
   mediaEngine: MediaEngine;
   microphone: Microphone;
   audioSession: AudioSession;

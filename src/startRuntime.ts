@@ -2,6 +2,7 @@ import './i18n/i18n';
 
 import { startAssistant } from './assistant/startAssistant';
 import { loadEntitlement } from './billing/loadEntitlement';
+import { startPurchases } from './billing/startPurchases';
 import { startClipLibrary } from './clips/startClipLibrary';
 import { createCommands } from './commands/createCommands';
 import { startRemoteControl } from './commands/remote/startRemoteControl';
@@ -39,6 +40,7 @@ export async function startRuntime(services: Services) {
     entitlement: await loadEntitlement(database),
     permissions: await startPermissions(services.permissionService, services.appLifecycle),
   };
+  const purchases = startPurchases(core);
   const clips = await startClipLibrary(core);
   const playback = await startPlayback({ ...core, clips });
   const transcription = await startTranscription({ ...core, clips });
@@ -47,5 +49,15 @@ export async function startRuntime(services: Services) {
   const commands = createCommands({ ...core, clips, recording });
   const remoteControl = await startRemoteControl({ ...core, recording, commands });
 
-  return { ...core, clips, playback, transcription, assistant, recording, commands, remoteControl };
+  return {
+    ...core,
+    purchases,
+    clips,
+    playback,
+    transcription,
+    assistant,
+    recording,
+    commands,
+    remoteControl,
+  };
 }

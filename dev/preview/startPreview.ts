@@ -26,10 +26,7 @@ export async function startPreview(): Promise<PreviewSession> {
   // The app shows its own screen for a failed start.
   const runtime = await getRuntime(services).catch(() => null);
   if (runtime && scenario) {
-    if (scenario.isPremium) {
-      const verifiedAt = new Date().toISOString();
-      await runtime.entitlement.saveEntitlement({ premium: true, verifiedAt });
-    }
+    if (scenario.isPremium) await runtime.purchases.purchasePremium();
     if (scenario.hasSampleClips) await addSampleClips(runtime);
     await scenario.prepareRuntime?.(runtime, services);
   }

@@ -22,6 +22,15 @@ export const SCENARIOS: Record<string, Scenario> = {
   empty: {},
   library: { hasSampleClips: true },
   premium: { hasSampleClips: true, isPremium: true },
+  'store-unreachable': {
+    prepareServices: ({ billing }) => void (billing.behavior = 'unreachable'),
+  },
+  'purchase-pending': { prepareServices: ({ billing }) => void (billing.behavior = 'pending') },
+  'start-failure': {
+    prepareServices: (services) => {
+      services.openSqlConnection = () => Promise.reject(new Error('Simulated SQLITE_CANTOPEN'));
+    },
+  },
   ...RECORDING_SCENARIOS,
   ...LIBRARY_SCENARIOS,
   ...CLIP_DETAIL_SCENARIOS,

@@ -6,6 +6,7 @@ import { createCameraServices } from './camera/createCameraServices';
 import { createClipServices } from './clips/createClipServices';
 import { createCommandServices } from './commands/createCommandServices';
 import { createAppLifecycle } from './createAppLifecycle';
+import { createBilling } from './createBilling';
 import { createCommonServices } from './createCommonServices';
 import { createFileStore } from './createFileStore';
 import { createPermissionService } from './createPermissionService';
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     mediaEngine,
     appLifecycle: createAppLifecycle(),
     permissionService: createPermissionService(),
+    billing: createBilling(),
     microphone: createMicrophone(),
     audioSession: createAudioSession(),
     ...createCameraServices(fileStore),

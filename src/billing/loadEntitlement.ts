@@ -1,13 +1,14 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Database } from '../storage/Database';
+import type { VerifiedEntitlement } from './Billing';
 
 /** `verifiedAt` is an ISO time, or null before the store has answered once. */
 export type Entitlement = { premium: boolean; verifiedAt: string | null };
 
 export type EntitlementRepository = {
   store: StoreApi<Entitlement>;
-  saveEntitlement: (entitlement: Entitlement & { verifiedAt: string }) => Promise<void>;
+  saveEntitlement: (entitlement: VerifiedEntitlement) => Promise<void>;
 };
 
 export async function loadEntitlement(database: Database): Promise<EntitlementRepository> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 import { createFakeAudioSession } from '../../dev/fakes/FakeAudioSession';
+import { createFakeBilling, type StoreAccount } from '../../dev/fakes/FakeBilling';
 import { createFakePermissionService } from '../../dev/fakes/FakePermissionService';
 import { createFakeMediaEngine } from '../../dev/fakes/media/createFakeMediaEngine';
 import { createMemoryFileStore, type MemoryFileStore } from '../../dev/fakes/MemoryFileStore';
@@ -21,6 +22,7 @@ export type TestStorage = {
   connection: SqlConnection;
   fileStore: MemoryFileStore;
   flags: Set<string>;
+  storeAccount: StoreAccount;
 };
 
 export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
@@ -30,6 +32,7 @@ export async function createTestStorage(): Promise<TestStorage> {
     connection: await openSqlJsConnection(),
     fileStore: createMemoryFileStore(),
     flags: new Set(['onboardingCompleted']),
+    storeAccount: { ownsPremium: false },
   };
 }
 
@@ -50,6 +53,7 @@ export async function createTestServices(existingStorage?: TestStorage) {
     appVersion: '1.0.0',
     permissionService: createFakePermissionService(),
     mediaEngine: createFakeMediaEngine(fileStore),
+    billing: createFakeBilling(storage.storeAccount),
     microphone: createFakeMicrophone(),
     audioSession: createFakeAudioSession(),
     ...createTestCameraServices(fileStore),

@@ -9,11 +9,6 @@ export type TestRuntimeOptions = { services?: TestServices; isPremium?: boolean 
 export async function startTestRuntime(options: TestRuntimeOptions = {}): Promise<TestRuntime> {
   const services = options.services ?? (await createTestServices());
   const runtime = await startRuntime(services);
-  if (options.isPremium) {
-    await runtime.entitlement.saveEntitlement({
-      premium: true,
-      verifiedAt: new Date().toISOString(),
-    });
-  }
+  if (options.isPremium) await runtime.purchases.purchasePremium();
   return { ...runtime, services };
 }

@@ -31,6 +31,17 @@ export const common = {
     spokenMinutes_one: '{{count}} minute',
     spokenMinutes_other: '{{count}} minutes',
   },
+  customLength: {
+    title: 'Custom length',
+    message: 'From 15 seconds to 15 minutes.',
+    label: 'Seconds, or minutes and seconds',
+    placeholder: '90 or 1:30',
+    confirm: 'Set',
+    errors: {
+      format: 'Type whole seconds, like 90, or minutes and seconds, like 1:30.',
+      range: 'Choose a length from 0:15 to 15:00.',
+    },
+  },
   size: { kilobytes: '{{value}} KB', megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
   notFound: {
     title: 'That link doesn’t open anything',

@@ -1,4 +1,4 @@
-import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider, type NativeStackNavigationOptions } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -25,16 +25,14 @@ const FIXED_SHEET_OPTIONS = { ...SHEET_OPTIONS, gestureEnabled: false };
 export function RootLayout() {
   const colors = useColors();
   const isOnboarded = useStore(useRuntime().onboarding.store, (state) => state.isCompleted);
+  const navigationTheme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.screenSurface },
+  };
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
-      <Stack
-        screenLayout={renderScreenLayout}
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: colors.screenSurface },
-        }}
-      >
+      <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="clip/[id]" options={SHEET_OPTIONS} />
@@ -48,7 +46,7 @@ export function RootLayout() {
         </Stack.Protected>
       </Stack>
       <ToastHost />
-    </>
+    </ThemeProvider>
   );
 }
 
