@@ -46,7 +46,7 @@ export async function startRuntime(services: Services) {
   const transcription = await startTranscription({ ...core, clips });
   const assistant = await startAssistant({ ...core, clips, transcription });
   const recording = await startRecording({ ...core, clips, playback });
-  const commands = createCommands({ ...core, clips, recording });
+  const commands = createCommands({ ...core, recording });
   const remoteControl = await startRemoteControl({ ...core, recording, commands });
 
   return {

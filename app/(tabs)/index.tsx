@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { RecordScreen as default } from '../../src/screens/record/RecordScreen';

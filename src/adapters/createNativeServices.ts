@@ -27,7 +27,7 @@ export function createNativeServices(): Services {
     billing: createBilling(),
     microphone: createMicrophone(),
     audioSession: createAudioSession(),
-    ...createCameraServices(fileStore),
+    ...createCameraServices(),
     ...createClipServices(),
     ...createPlaybackServices(fileStore),
     ...createTranscriptionServices(fileStore, mediaEngine),

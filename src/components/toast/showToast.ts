@@ -19,17 +19,21 @@ export function showToast(content: ToastContent): void {
   Toast.show({ type: 'card', props: content, visibilityTime });
 }
 
+export function showWriteFailureToast(): void {
+  showToast({
+    tone: 'error',
+    title: i18next.t('writeFailed.title'),
+    message: i18next.t('writeFailed.message'),
+  });
+}
+
 /** Shows the standard error toast when a database write fails. Resolves true on success. */
 export async function reportWriteFailure(write: Promise<unknown>): Promise<boolean> {
   try {
     await write;
     return true;
   } catch {
-    showToast({
-      tone: 'error',
-      title: i18next.t('writeFailed.title'),
-      message: i18next.t('writeFailed.message'),
-    });
+    showWriteFailureToast();
     return false;
   }
 }

@@ -9,6 +9,7 @@ import { ICONS } from '../../components/icons';
 import { Touchable } from '../../components/Touchable';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
+import { RecordingBar } from '../record/RecordingBar';
 
 const TAB_ICONS = { index: ICONS.microphone, library: ICONS.waveform, settings: ICONS.settings };
 
@@ -29,6 +30,7 @@ export function FloatingTabBar({ state, navigation, insets, onHeightChange }: Pr
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, 8) }]}
     >
+      {state.routes[state.index].name !== 'index' && <RecordingBar />}
       <GlassSurface role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof typeof TAB_ICONS;

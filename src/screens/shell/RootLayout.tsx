@@ -8,6 +8,7 @@ import { DialogProvider } from '../../components/dialogs/DialogProvider';
 import { ToastHost } from '../../components/toast/ToastHost';
 import { useRuntime } from '../../RuntimeContext';
 import { SurfaceContext, useColors } from '../../theme/useColors';
+import { useCommandToasts } from '../record/useCommandToasts';
 
 // Android detaches the screen below a plain modal, which would stop the camera.
 const SHEET_OPTIONS: NativeStackNavigationOptions =
@@ -25,6 +26,7 @@ const FIXED_SHEET_OPTIONS = { ...SHEET_OPTIONS, gestureEnabled: false };
 export function RootLayout() {
   const colors = useColors();
   const isOnboarded = useStore(useRuntime().onboarding.store, (state) => state.isCompleted);
+  useCommandToasts();
   const navigationTheme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.screenSurface },
