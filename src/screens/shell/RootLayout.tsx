@@ -8,6 +8,7 @@ import { DialogProvider } from '../../components/dialogs/DialogProvider';
 import { ToastHost } from '../../components/toast/ToastHost';
 import { useRuntime } from '../../RuntimeContext';
 import { SurfaceContext, useColors } from '../../theme/useColors';
+import { useSpeechToasts } from '../clipDetail/useSpeechToasts';
 import { useCommandToasts } from '../record/useCommandToasts';
 
 // Android detaches the screen below a plain modal, which would stop the camera.
@@ -27,6 +28,7 @@ export function RootLayout() {
   const colors = useColors();
   const isOnboarded = useStore(useRuntime().onboarding.store, (state) => state.isCompleted);
   useCommandToasts();
+  useSpeechToasts();
   const navigationTheme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.screenSurface },
