@@ -13,6 +13,7 @@ import type { MemoryFileStore } from './fakes/MemoryFileStore';
 import { createDevPlaybackServices } from './fakes/playback/createDevPlaybackServices';
 import { createBrowserMicrophone } from './fakes/recording/createBrowserMicrophone';
 import { createDevTranscriptionServices } from './fakes/transcription/createDevTranscriptionServices';
+import { createFakeWatchTransport } from './fakes/watch/FakeWatchTransport';
 
 /** Survives a reload, as a store account does. */
 const browserStoreAccount = {
@@ -36,6 +37,7 @@ export function createDevServices(fileStore: MemoryFileStore) {
     billing: createFakeBilling(browserStoreAccount),
     microphone: createBrowserMicrophone(),
     audioSession: createFakeAudioSession(),
+    watchTransport: createFakeWatchTransport(),
     ...createDevCameraServices(fileStore),
     ...createDevClipServices(fileStore),
     ...createDevPlaybackServices(fileStore),

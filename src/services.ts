@@ -2,6 +2,7 @@ import type { AssistantServices } from './assistant/AssistantServices';
 import type { Billing } from './billing/Billing';
 import type { ClipServices } from './clips/ClipServices';
 import type { CommandServices } from './commands/CommandServices';
+import type { WatchTransport } from './commands/watch/WatchTransport';
 import type { MediaEngine } from './media/MediaEngine';
 import type { PermissionService } from './permissions/PermissionService';
 import type { PlaybackServices } from './playback/PlaybackServices';
@@ -28,6 +29,7 @@ type CoreServices = {
   mediaEngine: MediaEngine;
   microphone: Microphone;
   audioSession: AudioSession;
+  watchTransport: WatchTransport;
 };
 
 /** Everything that the app needs from the device. Each entry point supplies an implementation. */

@@ -6,6 +6,7 @@ import { startPurchases } from './billing/startPurchases';
 import { startClipLibrary } from './clips/startClipLibrary';
 import { createCommands } from './commands/createCommands';
 import { startRemoteControl } from './commands/remote/startRemoteControl';
+import { startWatchControl } from './commands/watch/startWatchControl';
 import { startPermissions } from './permissions/startPermissions';
 import { startPlayback } from './playback/startPlayback';
 import { startRecording } from './recording/startRecording';
@@ -48,6 +49,7 @@ export async function startRuntime(services: Services) {
   const recording = await startRecording({ ...core, clips, playback });
   const commands = createCommands({ ...core, recording });
   const remoteControl = await startRemoteControl({ ...core, recording, commands });
+  startWatchControl({ services, recording, remoteControl });
 
   return {
     ...core,

@@ -13,6 +13,7 @@ import { createPermissionService } from './createPermissionService';
 import { createNativeMediaEngine } from './media/createNativeMediaEngine';
 import { createPlaybackServices } from './playback/createPlaybackServices';
 import { createTranscriptionServices } from './transcription/createTranscriptionServices';
+import { createWatchTransport } from './watch/createWatchTransport';
 
 export function createNativeServices(): Services {
   const commonServices = createCommonServices();
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     billing: createBilling(),
     microphone: createMicrophone(),
     audioSession: createAudioSession(),
+    watchTransport: createWatchTransport(),
     ...createCameraServices(),
     ...createClipServices(),
     ...createPlaybackServices(fileStore),

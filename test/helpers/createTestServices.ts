@@ -6,6 +6,7 @@ import { createFakeBilling, type StoreAccount } from '../../dev/fakes/FakeBillin
 import { createFakePermissionService } from '../../dev/fakes/FakePermissionService';
 import { createFakeMediaEngine } from '../../dev/fakes/media/createFakeMediaEngine';
 import { createMemoryFileStore, type MemoryFileStore } from '../../dev/fakes/MemoryFileStore';
+import { createFakeWatchTransport } from '../../dev/fakes/watch/FakeWatchTransport';
 import type { Services } from '../../src/services';
 import type { SqlConnection } from '../../src/storage/Database';
 import { createTestAssistantServices } from '../fakes/assistant/createTestAssistantServices';
@@ -56,6 +57,7 @@ export async function createTestServices(existingStorage?: TestStorage) {
     billing: createFakeBilling(storage.storeAccount),
     microphone: createFakeMicrophone(),
     audioSession: createFakeAudioSession(),
+    watchTransport: createFakeWatchTransport(),
     ...createTestCameraServices(fileStore),
     ...createTestClipServices(fileStore),
     ...createTestPlaybackServices(fileStore),
