@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { ClipDetailScreen as default } from '../../src/screens/clipDetail/ClipDetailScreen';

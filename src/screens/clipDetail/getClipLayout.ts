@@ -1,0 +1,48 @@
+import type { ClipType } from '../../clips/Clip';
+import type { ClipTab } from './parseClipParameters';
+
+/** Below this window height, in points at the default text size, the tabs need the toolbar's room. */
+const COMPACT_HEIGHT = 700;
+const VIDEO_HEIGHT_FRACTION = 0.235;
+
+type LayoutInput = {
+  windowHeight: number;
+  fontScale: number;
+  clipType: ClipType;
+  tab: ClipTab;
+  /** The notes have the focus and the keyboard is open. */
+  isTypingNotes: boolean;
+};
+
+export type ClipLayout = {
+  isTitleVisible: boolean;
+  titleLineCount: number;
+  /** 0 hides the picture. */
+  videoHeight: number;
+  /** 0 hides the waveform. */
+  waveformHeight: number;
+  isToolbarVisible: boolean;
+};
+
+/** Shrinks the fixed parts of the screen so that the selected tab keeps usable room. */
+export function getClipLayout(input: LayoutInput): ClipLayout {
+  const { windowHeight, fontScale, clipType, tab, isTypingNotes } = input;
+  // The fixed parts are mostly not text, so they grow by about a quarter of the text scale.
+  const isCompact = windowHeight / (1 + (fontScale - 1) / 4) < COMPACT_HEIGHT;
+  const isVideoVisible =
+    clipType === 'video' && !isTypingNotes && (!isCompact || tab === 'details');
+
+  function getWaveformHeight(): number {
+    if (isTypingNotes) return isCompact ? 0 : 56;
+    if (isVideoVisible) return 44;
+    return isCompact ? 60 : 112;
+  }
+
+  return {
+    isTitleVisible: !(isTypingNotes && isCompact),
+    titleLineCount: isCompact || isTypingNotes || isVideoVisible ? 1 : 2,
+    videoHeight: isVideoVisible ? Math.round(windowHeight * VIDEO_HEIGHT_FRACTION) : 0,
+    waveformHeight: getWaveformHeight(),
+    isToolbarVisible: !isCompact && !isTypingNotes,
+  };
+}

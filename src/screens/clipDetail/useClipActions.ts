@@ -1,0 +1,105 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { Clip } from '../../clips/Clip';
+import { useDialogs } from '../../components/dialogs/useDialogs';
+import { ICONS, type IconSymbol } from '../../components/icons';
+import { reportWriteFailure, showToast } from '../../components/toast/showToast';
+import { usePremiumGate } from '../../components/usePremiumGate';
+import { MediaError } from '../../media/MediaEngine';
+import { useRuntime } from '../../RuntimeContext';
+import { InsufficientStorageError } from '../../storage/freeSpace';
+import { closeClipSheet } from './ClipSheet';
+
+export type ClipAction = {
+  label: string;
+  icon: IconSymbol;
+  runAction: () => void;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  isLocked?: boolean;
+  isDestructive?: boolean;
+};
+
+/** The actions of the toolbar and of the More menu. */
+export function useClipActions(clip: Clip, isFileMissing: boolean): ClipAction[] {
+  const { t } = useTranslation(['clipDetail', 'common']);
+  const { clips, playback } = useRuntime();
+  const dialogs = useDialogs();
+  const editorGate = usePremiumGate('editor');
+
+  function showFailure(title: string, error: unknown): void {
+    showToast({ tone: 'error', title, message: t(`failures.${getFailureReason(error)}`) });
+  }
+
+  const sharing = useMutation({
+    mutationFn: () => clips.shareClip(clip),
+    onError: (error) => showFailure(t('actions.shareFailed'), error),
+  });
+
+  const duplication = useMutation({
+    mutationFn: () => clips.duplicateClip(clip.id),
+    onSuccess: (copy) =>
+      showToast({
+        tone: 'success',
+        title: t('actions.duplicated'),
+        message: copy.title,
+        action: { label: t('common:view'), onPress: () => router.push(`/clip/${copy.id}`) },
+      }),
+    onError: (error) => showFailure(t('actions.duplicateFailed'), error),
+  });
+
+  function openEditor(): void {
+    playback.pausePlayback();
+    editorGate.runWhenUnlocked(() => router.push(`/editor/${clip.id}`));
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogs.confirmAction({
+      title: t('actions.deleteTitle', { title: clip.title }),
+      message: t('actions.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // Closing first keeps "Clip not found" from appearing during the sheet's animation.
+    closeClipSheet();
+    await reportWriteFailure(clips.deleteClips([clip.id]));
+  }
+
+  return [
+    {
+      label: t('actions.edit'),
+      icon: ICONS.edit,
+      runAction: openEditor,
+      isDisabled: isFileMissing,
+      isLocked: editorGate.isLocked,
+    },
+    {
+      label: t('actions.share'),
+      icon: ICONS.share,
+      runAction: () => sharing.mutate(),
+      isDisabled: isFileMissing,
+      isBusy: sharing.isPending,
+    },
+    {
+      label: t('actions.duplicate'),
+      icon: ICONS.duplicate,
+      runAction: () => duplication.mutate(),
+      isDisabled: isFileMissing,
+      isBusy: duplication.isPending,
+    },
+    {
+      label: t('common:delete'),
+      icon: ICONS.delete,
+      runAction: () => void confirmDeletion(),
+      isDestructive: true,
+    },
+  ];
+}
+
+function getFailureReason(error: unknown) {
+  if (error instanceof InsufficientStorageError) return 'insufficientStorage';
+  return error instanceof MediaError && error.code === 'missingFile' ? 'missingFile' : 'unknown';
+}
