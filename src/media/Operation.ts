@@ -1,6 +1,3 @@
-import type { FileStore } from '../storage/FileStore';
-import { InsufficientStorageError } from '../storage/freeSpace';
-import { getTemporaryPath } from '../storage/paths';
 import { MediaError } from './MediaEngine';
 import type {
   MediaStages,
@@ -10,6 +7,9 @@ import type {
   StageResult,
 } from './MediaStages';
 import { sumValues } from './planDuration';
+import type { FileStore } from '../storage/FileStore';
+import { InsufficientStorageError } from '../storage/freeSpace';
+import { getTemporaryPath } from '../storage/paths';
 
 export type EngineDependencies = {
   stages: MediaStages;

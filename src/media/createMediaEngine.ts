@@ -1,5 +1,3 @@
-import type { FileStore } from '../storage/FileStore';
-import { assertFreeSpace } from '../storage/freeSpace';
 import { selectOutputFormat } from './audioFormat';
 import { estimateAudioBytes } from './estimateOutputBytes';
 import { MediaError, type MediaEngine, type PcmExportOptions } from './MediaEngine';
@@ -19,6 +17,8 @@ import { renderComposedVideo } from './renderComposedVideo';
 import type { AudioPlan, RenderPlan } from './RenderPlan';
 import { renderRemuxedVideo } from './renderRemuxedVideo';
 import { validatePcmExport, validateRenderPlan } from './validatePlan';
+import type { FileStore } from '../storage/FileStore';
+import { assertFreeSpace } from '../storage/freeSpace';
 
 function assertOutputIsNotSource(plan: AudioPlan, outputPath: string): void {
   if (plan.sources.some((source) => source.kind === 'file' && source.path === outputPath)) {

@@ -1,4 +1,3 @@
-import { assertFreeSpace } from '../storage/freeSpace';
 import { estimateAudioBytes, estimateComposedBytes, sumFileBytes } from './estimateOutputBytes';
 import { MediaError } from './MediaEngine';
 import type { FileRange, VideoSize } from './MediaStages';
@@ -15,6 +14,7 @@ import { probeFile } from './probeSources';
 import { estimateTemporaryPcmBytes, renderAudioTrack, type ProbedRenderPlan } from './renderAudio';
 import { roundToEvenSize } from './renderComposedVideo';
 import type { CameraSegment } from './RenderPlan';
+import { assertFreeSpace } from '../storage/freeSpace';
 
 const WEIGHTS = { audio: 1, remux: 1, compose: 9 };
 

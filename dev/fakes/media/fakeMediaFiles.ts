@@ -1,4 +1,3 @@
-import type { VideoSize } from '../../../src/media/MediaStages';
 import {
   decodeWav,
   encodeWav,
@@ -7,6 +6,7 @@ import {
   getDataView,
   type PcmAudio,
 } from './wav';
+import type { VideoSize } from '../../../src/media/MediaStages';
 
 export { decodeWav, encodeWav, type PcmAudio };
 

@@ -1,6 +1,8 @@
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { probeWithFfprobe } from './probeWithFfprobe';
+import { createProgressParser, runFfmpeg } from './runProcess';
 import {
   BYTES_PER_SAMPLE,
   type ComposeRequest,
@@ -9,8 +11,6 @@ import {
   type StageOptions,
 } from '../../../src/media/MediaStages';
 import { countFrames, sumValues } from '../../../src/media/planDuration';
-import { probeWithFfprobe } from './probeWithFfprobe';
-import { createProgressParser, runFfmpeg } from './runProcess';
 
 function formatTime(timeMs: number): string {
   return `${Math.round(timeMs * 1000)}us`;

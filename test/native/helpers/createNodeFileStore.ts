@@ -36,6 +36,8 @@ export function createNodeFileStore(rootDirectory: string): NodeFileStore {
     listDirectory,
     createDirectory: (path) => void fs.mkdirSync(getAbsolutePath(path), { recursive: true }),
     readBytes: async (path) => new Uint8Array(await fs.promises.readFile(getAbsolutePath(path))),
+    readFirstBytes: (path, byteCount) =>
+      new Uint8Array(fs.readFileSync(getAbsolutePath(path)).subarray(0, byteCount)),
     writeBytes: (path, bytes) => fs.writeFileSync(prepareDestination(path), bytes),
     openForAppend: (path) => {
       const descriptor = fs.openSync(prepareDestination(path), 'a');
