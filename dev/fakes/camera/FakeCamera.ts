@@ -1,3 +1,4 @@
+import { SEGMENT_MS } from '../../../src/recording/buffer/frames';
 import type { Camera, CameraFacing } from '../../../src/recording/CameraServices';
 import { createFakeVideo } from '../media/fakeMediaFiles';
 import type { MemoryFileStore } from '../MemoryFileStore';
@@ -10,16 +11,14 @@ export type FakeSegment = { startedAtMs: number; endedAtMs: number; facing: Came
 
 export type FakeCamera = ReturnType<typeof createFakeCamera>;
 
-const MAXIMUM_SEGMENT_MS = 10_000;
-
 export function createFakeCamera(fileStore: MemoryFileStore) {
   let activeRecording: { stopRecording: () => void; rejectRecording: () => void } | null = null;
 
   function writeSegmentFile(segment: FakeSegment, isCorrupt: boolean): string {
     const uri = `file:///cache/Camera/${camera.segments.push(segment)}.mp4`;
     const [width, height] = camera.isLandscape ? [1920, 1080] : [1080, 1920];
-    // With a clock that stands still, a segment has its nominal duration.
-    const durationMs = Math.max(segment.endedAtMs - segment.startedAtMs, 0) || MAXIMUM_SEGMENT_MS;
+    const elapsedMs = segment.endedAtMs - segment.startedAtMs;
+    const durationMs = camera.hasRealDurations ? Math.max(elapsedMs, 0) : SEGMENT_MS;
     const bytes = isCorrupt
       ? new Uint8Array(16)
       : createFakeVideo({ width, height, durationMs, hasAudio: false });
@@ -30,6 +29,8 @@ export function createFakeCamera(fileStore: MemoryFileStore) {
   const camera = {
     facing: 'back' as CameraFacing,
     isLandscape: false,
+    /** While false, every file is 10 seconds long, which suits audio that is emitted in bursts. */
+    hasRealDurations: false,
     /** While false, `waitUntilReady` hangs. */
     isAvailable: true,
     /** Applies to the next segment that starts. */
