@@ -127,7 +127,12 @@ export function createCaptureCommands(
     return { status: 'added' };
   }
 
-  recorder.voiceResumePolicy.addResumeListener(() => void startCapture('voice'));
+  recorder.voiceResumePolicy.addResumeListener(() => {
+    void mutex.runExclusive(async () => {
+      // A stop that was waiting for the mutex cancels the resume.
+      if (recorder.voiceResumePolicy.isResumePending()) await runStart('voice');
+    });
+  });
 
   return {
     startCapture,

@@ -77,7 +77,10 @@ export class BufferRangeSelector {
     const { storage, mediaEngine, createId } = this.dependencies;
     const path = getTemporaryPath(`${createId()}.wav`);
     const plan = createAudioPlan(storage.segments, this.selectRange(range).snapshot);
-    await mediaEngine.exportPcm(plan, path, { signal: this.abortController.signal });
+    await mediaEngine.exportPcm(plan, path, {
+      sampleRate: this.snapshot.sampleRate,
+      signal: this.abortController.signal,
+    });
     this.previewPaths.add(path);
     if (this.isClosed()) this.deletePreview(path);
     return path;

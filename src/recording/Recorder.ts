@@ -124,8 +124,8 @@ export class Recorder {
     this.buffer = null;
     this.store.setState({ bufferStartedAt: null });
     this.refreshLiveStore();
-    this.dependencies.storageMonitor.checkFreeSpace();
     await deletion;
+    this.dependencies.storageMonitor.checkFreeSpace();
   }
 
   /** Call without a buffer. */

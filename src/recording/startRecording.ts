@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { getTierLimits } from '../billing/getTierLimits';
 import type { EntitlementRepository } from '../billing/loadEntitlement';
-import type { ClipFileAdder } from '../clips/createClipFileAdder';
+import type { ClipLibrary } from '../clips/startClipLibrary';
 import type { MediaEngine } from '../media/MediaEngine';
 import type { SettingsRepository } from '../settings/loadSettings';
 import type { Database } from '../storage/Database';
@@ -37,7 +37,7 @@ type Dependencies = {
   database: Database;
   settings: SettingsRepository;
   entitlement: EntitlementRepository;
-  clips: ClipFileAdder;
+  clips: Pick<ClipLibrary, 'addClipFromFile' | 'restoreOrphanedFiles'>;
   playback: { setCaptureActive: (isActive: boolean) => void };
 };
 
@@ -53,10 +53,10 @@ export async function startRecording(dependencies: Dependencies) {
   const storage = { database, fileStore, segments: new SegmentStore(fileStore) };
   const videoCapture = new VideoCapture(services.camera, storage);
   const renderer = new ClipRenderer(storage, services.mediaEngine, clips);
-  const saveQueue = new SaveQueue(
-    { storage, renderer, videoCapture, audioSession },
-    await listSaveJobs(database),
-  );
+  const storedJobs = await listSaveJobs(database);
+  // The file of a save that was killed before its commit belongs to its job, and is no orphan.
+  await clips.restoreOrphanedFiles(() => storedJobs.map((job) => job.clipId));
+  const saveQueue = new SaveQueue({ storage, renderer, videoCapture, audioSession }, storedJobs);
   const restoredBuffer = await restoreBuffer(storage);
   // Only now do the jobs and the buffer both retain their ranges.
   storage.segments.deleteUnretainedFiles();
@@ -99,6 +99,8 @@ export async function startRecording(dependencies: Dependencies) {
     applyMode,
     /** Returns null without a buffer. The caller must call `closeSelector`. */
     openRangeSelector: () =>
-      recorder.buffer && new BufferRangeSelector({ ...services, storage }, recorder.buffer),
+      recorder.buffer?.endFrame
+        ? new BufferRangeSelector({ ...services, storage }, recorder.buffer)
+        : null,
   };
 }

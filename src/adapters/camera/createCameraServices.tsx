@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { Directory, Paths } from 'expo-file-system';
 import { useStore } from 'zustand';
 
 import {
@@ -9,6 +10,7 @@ import {
 import { CameraController } from './CameraController';
 
 export function createCameraServices(_fileStore?: unknown): CameraServices {
+  deleteAbandonedRecordings();
   const camera = new CameraController();
 
   function CameraPreview({ style }: CameraPreviewProps) {
@@ -31,4 +33,10 @@ export function createCameraServices(_fileStore?: unknown): CameraServices {
   }
 
   return { camera, CameraPreview };
+}
+
+/** expo-camera records into this directory, where a kill leaves the open segment's partial file. */
+function deleteAbandonedRecordings(): void {
+  const directory = new Directory(Paths.cache, 'Camera');
+  if (directory.exists) directory.delete();
 }

@@ -90,13 +90,17 @@ export class RollingBuffer {
 
   /** Deletes the buffer, except the files that a save job or a range selection retains. */
   async deleteBuffer(): Promise<void> {
+    const deleteRow = () =>
+      deleteBufferMetadata(this.storage.database, this.metadata.bufferId).then(
+        () => true,
+        () => false,
+      );
     this.closeSegment();
-    // The files go first: on a full disk the database write needs their space.
+    // The row goes first, so that a kill cannot leave a buffer with only some of its files.
+    const isRowDeleted = await deleteRow();
     this.releaseWindow();
-    // A launch ignores a row whose files are gone.
-    await deleteBufferMetadata(this.storage.database, this.metadata.bufferId).catch(
-      () => undefined,
-    );
+    // On a full disk, the database needs the space of the files.
+    if (!isRowDeleted) await deleteRow();
   }
 
   private openSegment(): void {

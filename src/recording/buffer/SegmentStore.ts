@@ -33,8 +33,7 @@ export class SegmentStore {
 
   /** Adds `file`, or replaces the entry with the same path. */
   setFile(file: SegmentFile): void {
-    const files = this.filesByBufferId.get(file.bufferId) ?? new Map<string, SegmentFile>();
-    this.filesByBufferId.set(file.bufferId, files.set(file.path, file));
+    this.indexBuffer(file.bufferId).set(file.path, file);
   }
 
   /** Returns the files that overlap `range`, in order. */
@@ -45,7 +44,8 @@ export class SegmentStore {
   }
 
   listPcmRanges(range: BufferRange): PcmRange[] {
-    return this.listFiles(range, 'pcm').map((file) => {
+    const files = this.listFiles(range, 'pcm').filter((file) => file.endFrame > file.startFrame);
+    return files.map((file) => {
       const startFrame = Math.max(file.startFrame, range.startFrame);
       return {
         path: file.path,
@@ -59,6 +59,8 @@ export class SegmentStore {
   retainRange({ bufferId, startFrame, endFrame }: BufferRange): () => void {
     const retainedRange = { bufferId, startFrame, endFrame };
     this.retainedRanges.add(retainedRange);
+    // A failed first write leaves a directory without a segment, which the release must also delete.
+    this.indexBuffer(bufferId);
     return () => {
       this.retainedRanges.delete(retainedRange);
       this.deleteUnretainedFiles();
@@ -93,8 +95,14 @@ export class SegmentStore {
     }
   }
 
+  private indexBuffer(bufferId: string): Map<string, SegmentFile> {
+    const files = this.filesByBufferId.get(bufferId) ?? new Map<string, SegmentFile>();
+    this.filesByBufferId.set(bufferId, files);
+    return files;
+  }
+
   private indexDirectory(bufferId: string): void {
-    this.filesByBufferId.set(bufferId, new Map());
+    this.indexBuffer(bufferId);
     const directory = `${BUFFER_DIRECTORY}/${bufferId}`;
     for (const { name, sizeBytes } of this.fileStore.listDirectory(directory)) {
       const path = `${directory}/${name}`;
@@ -103,9 +111,7 @@ export class SegmentStore {
       if (pcmMatch) {
         const startFrame = Number(pcmMatch[1]);
         const endFrame = startFrame + Math.floor(sizeBytes / BYTES_PER_FRAME);
-        if (endFrame > startFrame) {
-          this.setFile({ kind: 'pcm', bufferId, path, startFrame, endFrame });
-        }
+        this.setFile({ kind: 'pcm', bufferId, path, startFrame, endFrame });
       } else if (videoMatch) {
         const [startFrame, endFrame] = videoMatch.slice(1).map(Number);
         this.setFile({ kind: 'video', bufferId, path, startFrame, endFrame });

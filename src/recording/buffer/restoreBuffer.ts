@@ -1,6 +1,7 @@
 import type { FileStore } from '../../storage/FileStore';
 import { readBufferMetadata } from './bufferRepository';
-import { PEAKS_PER_SEGMENT } from './frames';
+import type { BufferSnapshot } from './BufferSnapshot';
+import { BYTES_PER_FRAME, getFramesPerSegment, PEAKS_PER_SEGMENT } from './frames';
 import type { PeakHistory } from './PeakHistory';
 import { RollingBuffer, type BufferStorage } from './RollingBuffer';
 import { getPeaksPath, type SegmentFile } from './SegmentStore';
@@ -13,10 +14,11 @@ export async function restoreBuffer(storage: BufferStorage): Promise<RollingBuff
     { ...metadata, startFrame: 0, endFrame: Infinity },
     'pcm',
   );
-  const lastFile = files.at(-1);
+  const lastFile = files.findLast((file) => file.endFrame > file.startFrame);
   if (!lastFile) return null;
 
   const buffer = new RollingBuffer(storage, metadata, lastFile.endFrame);
+  fillMissingFrames(storage, buffer.takeSnapshot());
   // An unreadable file costs only its part of the waveform.
   await Promise.allSettled(
     storage.segments
@@ -24,6 +26,27 @@ export async function restoreBuffer(storage: BufferStorage): Promise<RollingBuff
       .map((file) => restorePeaks(storage.fileStore, file, buffer.peakHistory)),
   );
   return buffer;
+}
+
+/**
+ * Writes are not synced, so a power loss can shorten a segment that has a successor. Silence in its
+ * place keeps later markers and video in position.
+ */
+function fillMissingFrames({ fileStore, segments }: BufferStorage, snapshot: BufferSnapshot): void {
+  const framesPerSegment = getFramesPerSegment(snapshot.sampleRate);
+  const files = segments.listFiles(snapshot, 'pcm');
+  for (const file of files.slice(0, -1)) {
+    const endFrame = file.startFrame + framesPerSegment;
+    if (file.endFrame === endFrame) continue;
+    try {
+      const handle = fileStore.openForAppend(file.path);
+      handle.appendBytes(new Uint8Array((endFrame - file.endFrame) * BYTES_PER_FRAME));
+      handle.closeFile();
+      segments.setFile({ ...file, endFrame });
+    } catch {
+      // Without the silence, a clip is shorter but complete.
+    }
+  }
 }
 
 async function restorePeaks(
