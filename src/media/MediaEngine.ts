@@ -49,7 +49,10 @@ export type MediaEngine = {
     outputPath: string,
     options?: OperationOptions,
   ) => Promise<{ durationMs: number }>;
-  /** Decodes the file into the format of `peaks.ts`. A file without audio yields zeros. */
+  /**
+   * Decodes the file into the format of `peaks.ts`. The result covers an audio file's decoded
+   * duration, and a video's probed duration, with zeros where it has no audio.
+   */
   readPeaks: (path: string, options?: OperationOptions) => Promise<Uint8Array>;
   /** Writes a JPEG. */
   extractThumbnail: (path: string, outputPath: string) => Promise<void>;

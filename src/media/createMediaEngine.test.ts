@@ -212,6 +212,16 @@ describe('readPeaks', () => {
     expect(peaks.includes(0)).toBe(false);
   });
 
+  it.each([800, 1200])(
+    'covers the decoded audio when the container claims %d ms',
+    async (durationMs) => {
+      const { probeFile } = engine.stages;
+      engine.stages.probeFile = async (...args) => ({ ...(await probeFile(...args)), durationMs });
+
+      expect(await engine.readPeaks('source.m4a')).toHaveLength(20);
+    },
+  );
+
   it('returns zeros for a silent video', async () => {
     fileStore.writeBytes('silent.mp4', createFakeVideo({ durationMs: 1000, hasAudio: false }));
 

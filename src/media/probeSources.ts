@@ -4,7 +4,7 @@ import type { Operation } from './Operation';
 import type { FileSource, PcmSource, RenderSource } from './RenderPlan';
 
 /** Platforms disagree slightly on a file's duration. Silence fills the difference. */
-const DURATION_TOLERANCE_MS = 1000;
+export const DURATION_TOLERANCE_MS = 1000;
 
 export type ProbedSource = PcmSource | (FileSource & { info: MediaInfo });
 

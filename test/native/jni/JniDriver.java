@@ -24,7 +24,7 @@ final class JniDriver {
         return process(1.5, CONTINUE, createSource(tone, silence), createSource(tone));
       case "manyRanges":
         MediaCore.Range[] ranges = new MediaCore.Range[100];
-        Arrays.fill(ranges, new MediaCore.Range("tone.pcm", 0, 12));
+        Arrays.fill(ranges, new MediaCore.Range("tone.pcm", 0, 16));
         MediaCore.Source[] sources = new MediaCore.Source[80];
         Arrays.fill(sources, createSource(ranges));
         return process(1, CONTINUE, sources);
