@@ -1,3 +1,4 @@
+import type { Scenario } from './Scenario';
 import { i18next } from '../../src/i18n/i18n';
 import { convertMsToFrames, SEGMENT_MS } from '../../src/recording/buffer/frames';
 import { RollingBuffer } from '../../src/recording/buffer/RollingBuffer';
@@ -8,7 +9,6 @@ import { migrateDatabase } from '../../src/storage/migrateDatabase';
 import type { DevServices } from '../createDevServices';
 import { BROWSER_SAMPLE_RATE } from '../fakes/recording/createBrowserMicrophone';
 import { generateSpeechSignal } from '../fakes/recording/generateSpeechSignal';
-import type { Scenario } from './Scenario';
 
 const BUFFERED_MS = 252_000;
 const MARKER_TIMES_MS = [68_000, 171_000, 249_000];

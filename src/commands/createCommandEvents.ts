@@ -1,5 +1,5 @@
-import { createEmitter, type Emitter } from '../utils/createEmitter';
 import type { CommandEvent } from './CommandResults';
+import { createEmitter, type Emitter } from '../utils/createEmitter';
 
 const MAXIMUM_REPLAY_AGE_MS = 30_000;
 

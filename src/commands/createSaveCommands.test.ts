@@ -1,3 +1,4 @@
+import type { CommandEvent } from './CommandResults';
 import {
   expectCountingSignal,
   flushPromises,
@@ -11,7 +12,6 @@ import {
 } from '../../test/fakes/recording/recordingHelpers';
 import type { TestRuntime } from '../../test/helpers/startTestRuntime';
 import { formatDateTime } from '../i18n/formatDate';
-import type { CommandEvent } from './CommandResults';
 
 async function failSave({ services, commands }: TestRuntime): Promise<string> {
   services.mediaEngine.failNextCall('encodeAudio');

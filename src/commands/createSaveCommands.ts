@@ -1,3 +1,14 @@
+import type { CommandDependencies } from './CommandDependencies';
+import type {
+  CaptureStatus,
+  ClipLengthSelectionResult,
+  CommandEvent,
+  SaveOutcome,
+  SaveRefusal,
+  SaveRequestResult,
+  SaveResult,
+  Trigger,
+} from './CommandResults';
 import { getTierLimits } from '../billing/getTierLimits';
 import type { TimeRange } from '../media/RenderPlan';
 import {
@@ -11,17 +22,6 @@ import type { SaveJob } from '../recording/saving/saveJobRepository';
 import { getFailureReason, type JobOutcome } from '../recording/saving/SaveQueue';
 import { MAXIMUM_CLIP_SEC, MINIMUM_CLIP_SEC } from '../settings/clipLength';
 import { AUDIO_BIT_RATES } from '../settings/Settings';
-import type { CommandDependencies } from './CommandDependencies';
-import type {
-  CaptureStatus,
-  ClipLengthSelectionResult,
-  CommandEvent,
-  SaveOutcome,
-  SaveRefusal,
-  SaveRequestResult,
-  SaveResult,
-  Trigger,
-} from './CommandResults';
 
 export type SaveOptions = {
   /** Defaults to the default length for the watch, and to the selected length otherwise. */

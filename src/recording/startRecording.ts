@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import type { AudioSession } from './AudioSession';
 import { getTierLimits } from '../billing/getTierLimits';
 import type { EntitlementRepository } from '../billing/loadEntitlement';
 import type { ClipLibrary } from '../clips/startClipLibrary';
@@ -9,7 +10,6 @@ import type { Database } from '../storage/Database';
 import type { FileStore } from '../storage/FileStore';
 import { BUFFER_DIRECTORY } from '../storage/paths';
 import type { AppLifecycle } from '../utils/AppLifecycle';
-import type { AudioSession } from './AudioSession';
 import { restoreBuffer } from './buffer/restoreBuffer';
 import { SegmentStore } from './buffer/SegmentStore';
 import { BufferRangeSelector } from './BufferRangeSelector';

@@ -1,3 +1,5 @@
+import { createFaultyStorage, type FaultyStorage } from './createFaultyStorage';
+import type { Operation } from './operationArbitrary';
 import { createFakeAudio } from '../../dev/fakes/media/fakeMediaFiles';
 import { decodeWav } from '../../dev/fakes/media/wav';
 import type { Clip } from '../../src/clips/Clip';
@@ -9,8 +11,6 @@ import { getCountingSample } from '../fakes/recording/createFakeMicrophone';
 import { flushPromises, getSession } from '../fakes/recording/recordingHelpers';
 import { createTestServices, type TestStorage } from '../helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../helpers/startTestRuntime';
-import { createFaultyStorage, type FaultyStorage } from './createFaultyStorage';
-import type { Operation } from './operationArbitrary';
 
 /** The lowest rate with one frame per peak. */
 const SAMPLE_RATE = 20;

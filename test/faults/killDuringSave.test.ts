@@ -1,3 +1,4 @@
+import { createFaultyStorage } from './createFaultyStorage';
 import { TEMPORARY_DIRECTORY } from '../../src/storage/paths';
 import {
   expectCountingSignal,
@@ -7,7 +8,6 @@ import {
 } from '../fakes/recording/recordingHelpers';
 import { createTestServices, createTestStorage } from '../helpers/createTestServices';
 import { startTestRuntime } from '../helpers/startTestRuntime';
-import { createFaultyStorage } from './createFaultyStorage';
 
 /** Records 45 seconds, kills the process `stepCount` steps into a save, and relaunches. */
 async function killDuringSave(mode: 'audio' | 'video', stepCount: number) {

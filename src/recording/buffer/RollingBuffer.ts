@@ -1,5 +1,3 @@
-import type { Database } from '../../storage/Database';
-import type { AppendHandle, FileStore } from '../../storage/FileStore';
 import { deleteBufferMetadata, writeBufferMetadata, type BufferMetadata } from './bufferRepository';
 import type { BufferSnapshot } from './BufferSnapshot';
 import {
@@ -10,6 +8,8 @@ import {
 } from './frames';
 import { PeakHistory } from './PeakHistory';
 import { getPcmPath, getPeaksPath, type SegmentStore } from './SegmentStore';
+import type { Database } from '../../storage/Database';
+import type { AppendHandle, FileStore } from '../../storage/FileStore';
 
 export type BufferStorage = { database: Database; fileStore: FileStore; segments: SegmentStore };
 

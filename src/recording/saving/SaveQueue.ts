@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
+import type { ClipRenderer } from './ClipRenderer';
 import type { Clip } from '../../clips/Clip';
 import { MediaError } from '../../media/MediaEngine';
 import { InsufficientStorageError } from '../../storage/freeSpace';
@@ -8,14 +9,13 @@ import type { AudioSession } from '../AudioSession';
 import { getDurationMs } from '../buffer/BufferSnapshot';
 import type { BufferStorage } from '../buffer/RollingBuffer';
 import type { FailedSave, RecorderSession, SaveFailureReason } from '../RecorderSession';
-import type { VideoCapture } from '../video/VideoCapture';
-import type { ClipRenderer } from './ClipRenderer';
 import {
   createJobDeletion,
   insertSaveJob,
   writeAttemptCount,
   type SaveJob,
 } from './saveJobRepository';
+import type { VideoCapture } from '../video/VideoCapture';
 
 const MAXIMUM_ATTEMPT_COUNT = 2;
 

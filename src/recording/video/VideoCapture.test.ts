@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { CAMERA_TIMEOUT_MS } from './VideoCapture';
 import {
   expectCountingSignal,
   flushPromises,
@@ -11,7 +12,6 @@ import {
   startIdleRuntime,
 } from '../../../test/fakes/recording/recordingHelpers';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
-import { CAMERA_TIMEOUT_MS } from './VideoCapture';
 
 const CALLBACK_MS = 100;
 

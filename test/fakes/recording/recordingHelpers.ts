@@ -1,3 +1,4 @@
+import { getCountingSample } from './createFakeMicrophone';
 import { decodeWav } from '../../../dev/fakes/media/wav';
 import type { Clip } from '../../../src/clips/Clip';
 import type {
@@ -8,7 +9,6 @@ import type {
 import { BUFFER_DIRECTORY } from '../../../src/storage/paths';
 import { createTestServices } from '../../helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../../helpers/startTestRuntime';
-import { getCountingSample } from './createFakeMicrophone';
 
 /** Low enough that a 15-minute buffer takes milliseconds to fill. */
 export const LOW_SAMPLE_RATE = 100;
