@@ -10,5 +10,4 @@ export type CommandDependencies = {
   entitlement: EntitlementRepository;
   permissions: Permissions;
   recording: Recording;
-  clips?: unknown;
 };

@@ -1,8 +1,6 @@
-import type { MediaEngine } from '../media/MediaEngine';
 import { PEAK_INTERVAL_MS } from '../media/peaks';
-import type { TimeRange } from '../media/RenderPlan';
+import type { AudioPlan, TimeRange } from '../media/RenderPlan';
 import { MINIMUM_CLIP_SEC } from '../settings/clipLength';
-import { getTemporaryPath } from '../storage/paths';
 import { clampNumber } from '../utils/clampNumber';
 import {
   getDurationMs,
@@ -11,12 +9,11 @@ import {
   type BufferSnapshot,
   type OffsetMarker,
 } from './buffer/BufferSnapshot';
-import { convertMsToFrames } from './buffer/frames';
-import type { BufferStorage, RollingBuffer } from './buffer/RollingBuffer';
+import { convertFramesToMs, convertMsToFrames } from './buffer/frames';
+import type { RollingBuffer } from './buffer/RollingBuffer';
+import type { SegmentStore } from './buffer/SegmentStore';
 import type { RecordingMode } from './RecorderSession';
 import { createAudioPlan } from './saving/ClipRenderer';
-
-type Dependencies = { storage: BufferStorage; mediaEngine: MediaEngine; createId: () => string };
 
 /**
  * The buffer as it was when Rewind opened. Its files stay on disk until `closeSelector`, also past
@@ -32,15 +29,14 @@ export class BufferRangeSelector {
   readonly markers: readonly OffsetMarker[];
   private readonly snapshot: BufferSnapshot;
   private readonly releaseRange: () => void;
-  private readonly abortController = new AbortController();
-  private readonly previewPaths = new Set<string>();
+  private isReleased = false;
 
   constructor(
-    private readonly dependencies: Dependencies,
+    private readonly segments: SegmentStore,
     buffer: RollingBuffer,
   ) {
     this.snapshot = buffer.takeSnapshot();
-    this.releaseRange = dependencies.storage.segments.retainRange(this.snapshot);
+    this.releaseRange = segments.retainRange(this.snapshot);
     this.mode = this.snapshot.mode;
     this.durationMs = getDurationMs(this.snapshot);
     this.minimumLengthMs = Math.min(MINIMUM_CLIP_SEC * 1000, this.durationMs);
@@ -49,7 +45,7 @@ export class BufferRangeSelector {
   }
 
   isClosed(): boolean {
-    return this.abortController.signal.aborted;
+    return this.isReleased;
   }
 
   getWallClockTime(positionMs: number): Date {
@@ -69,32 +65,25 @@ export class BufferRangeSelector {
     };
   }
 
-  /**
-   * Writes the audio of `range` to a temporary WAV file, and resolves with its path. The time taken
-   * grows with the range, so a short one starts playback sooner. Rejects with `MediaError`.
-   */
-  async exportPreview(range: TimeRange = { startMs: 0, endMs: this.durationMs }): Promise<string> {
-    const { storage, mediaEngine, createId } = this.dependencies;
-    const path = getTemporaryPath(`${createId()}.wav`);
-    const plan = createAudioPlan(storage.segments, this.selectRange(range).snapshot);
-    await mediaEngine.exportPcm(plan, path, {
-      sampleRate: this.snapshot.sampleRate,
-      signal: this.abortController.signal,
-    });
-    this.previewPaths.add(path);
-    if (this.isClosed()) this.deletePreview(path);
-    return path;
+  /** The plan for `MediaEngine.exportPcm` that makes `range` playable. */
+  createPreviewPlan(range: TimeRange): AudioPlan {
+    return createAudioPlan(this.segments, this.selectRange(range).snapshot);
   }
 
-  deletePreview(path: string): void {
-    if (this.previewPaths.delete(path)) this.dependencies.storage.fileStore.deletePath(path);
+  /** Returns the finished camera segments. The first one can start before position zero. */
+  listVideoSpans(): (TimeRange & { path: string })[] {
+    const { startFrame, sampleRate } = this.snapshot;
+    return this.segments.listFiles(this.snapshot, 'video').map((file) => ({
+      path: file.path,
+      startMs: convertFramesToMs(file.startFrame - startFrame, sampleRate),
+      endMs: convertFramesToMs(file.endFrame - startFrame, sampleRate),
+    }));
   }
 
-  /** Releases the range and deletes the previews. A save that has been requested continues. */
+  /** Releases the range. A save that has been requested continues. */
   closeSelector(): void {
-    this.abortController.abort();
+    this.isReleased = true;
     this.releaseRange();
-    for (const path of this.previewPaths) this.deletePreview(path);
   }
 
   private getFrame(positionMs: number): number {

@@ -99,8 +99,6 @@ export async function startRecording(dependencies: Dependencies) {
     applyMode,
     /** Returns null without a buffer. The caller must call `closeSelector`. */
     openRangeSelector: () =>
-      recorder.buffer?.endFrame
-        ? new BufferRangeSelector({ ...services, storage }, recorder.buffer)
-        : null,
+      recorder.buffer?.endFrame ? new BufferRangeSelector(storage.segments, recorder.buffer) : null,
   };
 }

@@ -26,17 +26,13 @@ afterEach(() => jest.useRealTimers());
 it(
   'keeps every acknowledged clip and a consistent disk through random faults',
   async () => {
-    const { connection, flags } = await createTestStorage();
+    const storage = await createTestStorage();
     const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 40, size: 'max' });
 
     const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
       jest.clearAllTimers();
-      await deleteAllRows(connection);
-      const simulation = new FaultSimulation({
-        connection,
-        flags,
-        fileStore: createMemoryFileStore(),
-      });
+      await deleteAllRows(storage.connection);
+      const simulation = new FaultSimulation({ ...storage, fileStore: createMemoryFileStore() });
       await simulation.launchRuntime();
       await simulation.runStep({ type: 'start' }, true);
 

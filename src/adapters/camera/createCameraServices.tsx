@@ -9,7 +9,7 @@ import {
   type CameraServices,
 } from '../../recording/CameraServices';
 
-export function createCameraServices(_fileStore?: unknown): CameraServices {
+export function createCameraServices(): CameraServices {
   deleteAbandonedRecordings();
   const camera = new CameraController();
 

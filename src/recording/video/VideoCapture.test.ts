@@ -137,6 +137,16 @@ describe('saving', () => {
   });
 });
 
+it('lists the finished segments for Rewind, on its timeline', async () => {
+  const runtime = await startVideoRuntime();
+  await recordSeconds(runtime, 25);
+
+  expect(runtime.recording.openRangeSelector()?.listVideoSpans()).toMatchObject([
+    { startMs: 100, endMs: 10_100 },
+    { startMs: 10_100, endMs: 20_100 },
+  ]);
+});
+
 describe('lost video', () => {
   it.each(['lostFile', 'corruptFile'] as const)(
     'keeps the audio of a %s segment',
