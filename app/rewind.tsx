@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { RewindScreen as default } from '../src/screens/rewind/RewindScreen';

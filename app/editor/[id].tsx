@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { EditorScreen as default } from '../../src/screens/editor/EditorScreen';

@@ -32,9 +32,14 @@ export function createTimeMap(recipe: EditRecipe, clips: SourceClips): TimeMap {
   return { clipRanges, keptRanges, speed: recipe.speed, outputDurationMs };
 }
 
+/** Returns the map of an unedited source. */
+export function createIdentityTimeMap(durationMs: number): TimeMap {
+  const ranges = [{ startMs: 0, endMs: durationMs }];
+  return { clipRanges: ranges, keptRanges: ranges, speed: 1, outputDurationMs: durationMs };
+}
+
 /** A removed `sourceMs` maps to the splice that replaces it. */
 export function mapSourceToOutputMs(timeMap: TimeMap, sourceMs: number): number {
-  'worklet';
   let keptMs = 0;
   for (const range of timeMap.keptRanges) {
     keptMs += clampNumber(sourceMs, range.startMs, range.endMs) - range.startMs;
@@ -44,7 +49,6 @@ export function mapSourceToOutputMs(timeMap: TimeMap, sourceMs: number): number 
 
 /** An `outputMs` on a splice maps to the start of the later range. */
 export function mapOutputToSourceMs(timeMap: TimeMap, outputMs: number): number {
-  'worklet';
   let remainingMs = Math.max(0, outputMs) * timeMap.speed;
   let endMs = 0;
   for (const range of timeMap.keptRanges) {

@@ -13,7 +13,6 @@ export function getOutputType(recipe: EditRecipe, clips: SourceClips): ClipType 
 
 /** Scales both fades by one factor when their sum exceeds `outputDurationMs`. */
 export function fitFades({ fadeInMs, fadeOutMs }: Fades, outputDurationMs: number): Fades {
-  'worklet';
   if (fadeInMs + fadeOutMs <= outputDurationMs) return { fadeInMs, fadeOutMs };
   const scale = outputDurationMs / (fadeInMs + fadeOutMs);
   return { fadeInMs: Math.floor(fadeInMs * scale), fadeOutMs: Math.floor(fadeOutMs * scale) };

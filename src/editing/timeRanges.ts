@@ -1,7 +1,6 @@
 import type { TimeRange } from '../media/RenderPlan';
 
 export function getRangeLengthMs(range: TimeRange): number {
-  'worklet';
   return range.endMs - range.startMs;
 }
 
@@ -10,7 +9,6 @@ export function getTotalLengthMs(ranges: readonly TimeRange[]): number {
 }
 
 export function shiftRange(range: TimeRange, offsetMs: number): TimeRange {
-  'worklet';
   return { startMs: range.startMs + offsetMs, endMs: range.endMs + offsetMs };
 }
 

@@ -1,0 +1,197 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  expectCountingSignal,
+  flushPromises,
+  listBufferPaths,
+  LOW_SAMPLE_RATE,
+  startIdleRuntime,
+} from '../../../test/fakes/recording/recordingHelpers';
+import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
+import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
+import {
+  dragTimeline,
+  layOutTimeline,
+  pressControl,
+  tapTimeline,
+} from '../../../test/helpers/timelineHelpers';
+import type { RecordingMode } from '../../recording/RecorderSession';
+
+type Options = { isPremium?: boolean; mode?: RecordingMode; markersSec?: number[] };
+
+/** Opens Rewind while recording. Its selection is the last 30 s, and it shows the last 120 s. */
+async function renderRewind(durationSec: number, options: Options = {}) {
+  const { isPremium = true, mode = 'audio', markersSec = [] } = options;
+  jest.useRealTimers();
+  const runtime = await startIdleRuntime({ isPremium });
+  await runtime.commands.switchMode(mode);
+  await runtime.commands.startCapture('screen');
+  for (let elapsedSec = 5; elapsedSec <= durationSec; elapsedSec += 5) {
+    runtime.services.microphone.emitSeconds(5);
+    await flushPromises();
+    if (markersSec.includes(elapsedSec)) await runtime.commands.addMarker();
+  }
+  const app = await renderApp({ runtime, url: '/rewind' });
+  if (screen.queryByTestId('timeline')) await layOutTimeline();
+  return app;
+}
+
+async function recordSeconds({ services }: TestRuntime, durationSec: number): Promise<void> {
+  act(() => services.microphone.emitSeconds(durationSec));
+  await flushUpdates();
+}
+
+async function expectSavedSeconds(runtime: TestRuntime, startSec: number, endSec: number) {
+  const [clip] = await runtime.clips.listClips();
+  expectCountingSignal(runtime, clip.filePath, {
+    startFrame: startSec * LOW_SAMPLE_RATE,
+    endFrame: endSec * LOW_SAMPLE_RATE,
+  });
+}
+
+function expectSelectionLength(expectedText: string): void {
+  expect(screen.getByLabelText(/^Selection, /)).toHaveTextContent(expectedText);
+}
+
+describe('without enough recording', () => {
+  test('no buffer is explained', async () => {
+    await renderApp({ url: '/rewind' });
+
+    expect(screen.getByText('Nothing to rewind yet')).toBeOnTheScreen();
+  });
+
+  test('the timeline appears once the buffer holds 15 seconds', async () => {
+    const { runtime } = await renderRewind(10);
+    expect(screen.getByText('Just a few more seconds')).toBeOnTheScreen();
+
+    await recordSeconds(runtime, 5);
+
+    expectSelectionLength('00:15');
+  });
+
+  test('a short, stopped buffer points to Save Clip', async () => {
+    const { runtime } = await renderRewind(10);
+
+    await act(() => runtime.commands.stopCapture());
+
+    expect(screen.getByText(/Use Save Clip to keep what you have/)).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  test('writes exactly the dragged range, closes the sheet and keeps recording', async () => {
+    const { runtime, getPathname } = await renderRewind(120);
+    await dragTimeline(90 / 120, 20 / 120);
+    await dragTimeline(1, 65 / 120);
+
+    await pressControl('Save Selection');
+
+    await expectSavedSeconds(runtime, 20, 65);
+    expect(getPathname()).toBe('/');
+    expect(runtime.recording.sessionStore.getState().state).toBe('recording');
+  });
+
+  test('writes the selection after the buffer has rolled past it', async () => {
+    const { runtime } = await renderRewind(120);
+    await recordSeconds(runtime, 1000);
+
+    await pressControl('Save Selection');
+
+    await expectSavedSeconds(runtime, 90, 120);
+  });
+
+  test('a refusal keeps the sheet open for another attempt', async () => {
+    const { services, getPathname } = await renderRewind(120);
+    services.fileStore.setFreeBytes(1_000_000);
+
+    await pressControl('Save Selection');
+
+    expect(getPathname()).toBe('/rewind');
+    expect(screen.getByRole('button', { name: 'Save Selection' })).toBeEnabled();
+  });
+
+  test('over the free limit it opens the paywall and saves nothing', async () => {
+    const { runtime, getPathname } = await renderRewind(400, { isPremium: false });
+    await pressControl('Zoom out');
+    await pressControl('Zoom out');
+    await dragTimeline(370 / 400, 0);
+
+    await pressControl('Save Selection, Premium');
+
+    expect(getPathname()).toBe('/paywall');
+    expect(await runtime.clips.listClips()).toEqual([]);
+  });
+
+  test('a video buffer yields a video clip', async () => {
+    const { runtime } = await renderRewind(45, { mode: 'video' });
+
+    await pressControl('Save Selection');
+
+    expect(await runtime.clips.listClips()).toMatchObject([{ type: 'video', durationMs: 30_000 }]);
+  });
+});
+
+describe('selecting', () => {
+  test('a handle stops at 15 seconds', async () => {
+    await renderRewind(120);
+
+    await dragTimeline(90 / 120, 1);
+
+    expectSelectionLength('00:15');
+  });
+
+  test('the marker buttons position the playhead for Start Here and End Here', async () => {
+    const { runtime } = await renderRewind(120, { markersSec: [25, 70] });
+
+    await pressControl('Previous marker');
+    await pressControl('Previous marker');
+    await pressControl('Start Here');
+    await pressControl('Next marker');
+    await pressControl('End Here');
+    await pressControl('Save Selection');
+
+    await expectSavedSeconds(runtime, 25, 70);
+  });
+});
+
+describe('listening', () => {
+  test('plays the recorded samples from the playhead', async () => {
+    const { runtime, services } = await renderRewind(100);
+    await tapTimeline(0.4);
+
+    await pressControl('Play');
+
+    const player = services.getLatestPlayer();
+    expect(player).toMatchObject({ isPlaying: true, positionMs: expect.closeTo(40_000) });
+    expectCountingSignal(runtime, player.path, { startFrame: 0, endFrame: 100 * LOW_SAMPLE_RATE });
+  });
+
+  test('through the speaker shows the hint', async () => {
+    await renderRewind(60);
+
+    await pressControl('Play');
+
+    expect(screen.getByText(/speaker/i)).toBeOnTheScreen();
+  });
+
+  test('a video buffer shows the camera segment at the playhead', async () => {
+    const { runtime, services } = await renderRewind(45, { mode: 'video' });
+
+    await tapTimeline(25 / 45);
+
+    const { path, positionMs } = services.getLatestPlayer();
+    expect(path).toBe(listBufferPaths(runtime, '.mp4')[2]);
+    expect(positionMs).toBeCloseTo(5000);
+  });
+});
+
+test('closing releases the range for eviction', async () => {
+  const { runtime } = await renderRewind(120);
+  const [firstSegmentPath] = listBufferPaths(runtime);
+  await recordSeconds(runtime, 1000);
+  expect(listBufferPaths(runtime)).toContain(firstSegmentPath);
+
+  await pressControl('Close');
+
+  expect(listBufferPaths(runtime)).not.toContain(firstSegmentPath);
+});
