@@ -93,13 +93,14 @@ test('failed export', async ({ page }) => {
   await captureScreen(page, 'editor-failed');
 });
 
-for (const [name, scenario] of [
-  ['locked', 'library'],
-  ['missing-file', 'editor-missing-file'],
-  ['missing-clip', 'empty'],
+for (const [name, scenario, expectedTitle] of [
+  ['locked', 'library', 'The Editor is part of Premium'],
+  ['missing-file', 'editor-missing-file', 'The recording is missing'],
+  ['missing-clip', 'empty', 'Clip not found'],
 ]) {
   test(name, async ({ page }) => {
     await openScenario(page, scenario, AUDIO_PATH);
+    await expect(page.getByText(expectedTitle)).toBeVisible();
     await captureScreen(page, `editor-${name}`);
   });
 }

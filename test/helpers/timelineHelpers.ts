@@ -23,9 +23,9 @@ export async function dragTimeline(startFraction: number, endFraction: number): 
   await act(async () =>
     fireGestureHandler(getByGestureTestId('timeline-pan'), [
       { state: State.BEGAN, x: getX(startFraction) },
-      { state: State.ACTIVE, x: getX(startFraction) },
-      { x: getX(endFraction) },
-      { state: State.END, x: getX(endFraction) },
+      { state: State.ACTIVE, x: getX(startFraction), translationX: 0 },
+      { x: getX(endFraction), translationX: getX(endFraction) - getX(startFraction) },
+      { state: State.END, x: getX(endFraction), velocityX: 0 },
     ]),
   );
   await flushUpdates();
@@ -34,7 +34,10 @@ export async function dragTimeline(startFraction: number, endFraction: number): 
 /** `fraction` is of the visible time. */
 export async function tapTimeline(fraction: number): Promise<void> {
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('timeline-tap'), [{ x: getX(fraction) }]),
+    fireGestureHandler(getByGestureTestId('timeline-tap'), [
+      { state: State.BEGAN, x: getX(fraction) },
+      { state: State.ACTIVE, x: getX(fraction) },
+    ]),
   );
   await flushUpdates();
 }
