@@ -1,4 +1,3 @@
-import type { CommandEvent } from './CommandResults';
 import {
   expectCountingSignal,
   flushPromises,
@@ -10,7 +9,6 @@ import {
   startRecordingRuntime,
 } from '../../../test/fakes/recording/recordingHelpers';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
-import { formatDateTime } from '../i18n/formatDate';
 
 async function failSave({ services, commands }: TestRuntime): Promise<string> {
   services.mediaEngine.failNextCall('encodeAudio');
