@@ -15,6 +15,8 @@ const PERMISSION_TEXTS = {
 };
 
 const environmentSchema = z.object({
+  /** Signs the widget extension and the watch app. */
+  APPLE_TEAM_ID: z.string().optional(),
   AFTERTAKE_PREMIUM_PRODUCT_ID: z.string().default(`${APP_ID}.premium`),
   AFTERTAKE_ASSISTANT_ENDPOINT: z
     .url({ protocol: /^https$/, error: 'must be an https:// URL' })
@@ -50,6 +52,7 @@ export default function createConfig(): ExpoConfig {
     icon: './assets/images/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
+      appleTeamId: environment.APPLE_TEAM_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       privacyManifests: {
@@ -124,6 +127,8 @@ export default function createConfig(): ExpoConfig {
         'expo-widgets',
         { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}` },
       ],
+      // Embeds the watchOS app of targets/watch.
+      '@bacons/apple-targets',
       './plugins/withAndroidShortcuts',
       './plugins/withTabletRotation',
     ],
