@@ -25,18 +25,22 @@ test('library with a playing video', async ({ page }) => {
 test('search', async ({ page }) => {
   await openScenario(page, 'library', '/library');
   await page.getByRole('searchbox').fill('xylophone');
+  await expect(page.getByText('No results for')).toBeVisible();
   await captureScreen(page, 'library-no-results');
   await page.getByRole('searchbox').fill('budget');
+  await expect(page.getByText('2 clips')).toBeVisible();
   await captureScreen(page, 'library-search', { hasSizeVariants: true });
 });
 
 test('empty library', async ({ page }) => {
   await openScenario(page, 'empty', '/library');
+  await expect(page.getByText('No clips yet')).toBeVisible();
   await captureScreen(page, 'library-empty', { hasSizeVariants: true });
 });
 
 test('long title, many tags and a missing file', async ({ page }) => {
   await openScenario(page, 'library-edge-cases', '/library');
+  await expect(page.getByText('File is missing')).toBeVisible();
   await captureScreen(page, 'library-edge-cases', { hasSizeVariants: true });
 });
 

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { useStore } from 'zustand';
 import { MAXIMUM_IMPORT_HOURS } from '../../clips/importing/importFile';
 import { countImportItems } from '../../clips/importing/ImportItem';
 import { Button } from '../../components/Button';
-import { closeScreen } from '../../components/closeScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { GlassButton } from '../../components/GlassButton';
 import { ICONS } from '../../components/icons';
@@ -19,7 +19,7 @@ import { ImportSummary } from './ImportSummary';
 import { useImportPicker } from './useImportPicker';
 
 function closeImport(): void {
-  closeScreen('/library');
+  router.dismissTo('/library');
 }
 
 export function ImportScreen() {

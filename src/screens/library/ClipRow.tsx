@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,9 +50,12 @@ export const ClipRow = memo(function ClipRow({
   );
   const description = describeClipItem(item, allTags, clips.isFileMissing(clip));
   const { excerpt, isFileMissing } = description;
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [clip.id]);
   const isSelecting = isSelected !== undefined;
 
   function openClip(): void {
+    // The row moves with the pointer, so the end of a swipe can also count as a press.
+    if (isSwiping) return;
     Keyboard.dismiss();
     const matchParams = spokenMatch && { startMs: spokenMatch.startMs, tab: 'transcript' };
     router.navigate({ pathname: '/clip/[id]', params: { id: clip.id, ...matchParams } });
@@ -67,6 +71,7 @@ export const ClipRow = memo(function ClipRow({
       <SwipeToDelete
         itemId={clip.id}
         isEnabled={!isSelecting}
+        onSwipingChange={setIsSwiping}
         onDelete={() => deleteIfConfirmed([clip])}
       >
         <Touchable
@@ -125,8 +130,8 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.screenSurface,
   },
   pressedRow: { backgroundColor: colors.controlFill },
-  mainLine: { flexDirection: 'row', alignItems: 'center', gap: ROW_GAP },
-  accessory: { width: 28, alignItems: 'center' },
+  mainLine: { flexDirection: 'row', gap: ROW_GAP },
+  accessory: { width: 28, height: THUMBNAIL_SIZE, alignItems: 'center', justifyContent: 'center' },
   // A sibling of the row, laid over `accessory`: screen readers cannot reach a nested button.
   playButton: {
     position: 'absolute',

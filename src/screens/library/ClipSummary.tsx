@@ -46,7 +46,7 @@ export function ClipSummary({ description, isFavorite }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, gap: 3 },
+  summary: { flex: 1, justifyContent: 'center', gap: 3 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   title: { flexShrink: 1 },
   detailsRow: {

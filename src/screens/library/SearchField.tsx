@@ -13,8 +13,6 @@ import {
 import { createStylesHook, useColors } from '../../theme/useColors';
 
 const CLEAR_ICON: IconSymbol = { ios: 'xmark.circle.fill', android: 'cancel' };
-/** SQLite's `instr` and the highlighting both take time in proportion to the query's length. */
-const MAXIMUM_QUERY_LENGTH = 200;
 
 type Props = { query: string; onChange: (query: string) => void };
 
@@ -33,7 +31,6 @@ export function SearchField({ query, onChange }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxLength={MAXIMUM_QUERY_LENGTH}
         maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
         value={query}
         onChangeText={onChange}
@@ -63,12 +60,12 @@ const useStyles = createStylesHook((colors) => ({
   },
   input: {
     ...TEXT_STYLES.body,
+    fontSize: 16,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 7,
     paddingVertical: 0,
-    outlineWidth: 0,
     color: colors.primaryLabelColor,
   },
 }));

@@ -12,7 +12,6 @@ import { useTagPicker } from '../../components/tags/useTagPicker';
 import { reportWriteFailure } from '../../components/toast/showToast';
 import { Touchable } from '../../components/Touchable';
 import { useRuntime } from '../../RuntimeContext';
-import { SCREEN_PADDING } from '../../theme/tokens';
 import { useClipDeletion } from './useClipDeletion';
 
 export const SELECTION_BAR_HEIGHT = 56;
@@ -75,11 +74,11 @@ export function SelectionBar({ selectedClips, onDeleted }: Props) {
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    left: SCREEN_PADDING,
-    right: SCREEN_PADDING,
+    alignSelf: 'center',
+    paddingHorizontal: 4,
     height: SELECTION_BAR_HEIGHT,
     borderRadius: SELECTION_BAR_HEIGHT / 2,
     flexDirection: 'row',
   },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  action: { minWidth: 90, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

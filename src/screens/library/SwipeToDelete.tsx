@@ -19,10 +19,11 @@ type Props = {
   isEnabled: boolean;
   /** Called when a swipe opens the row, which closes again when the promise resolves. */
   onDelete: () => Promise<unknown>;
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 };
 
-export function SwipeToDelete({ itemId, isEnabled, onDelete, children }: Props) {
+export function SwipeToDelete({ itemId, isEnabled, onDelete, onSwipingChange, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -53,6 +54,8 @@ export function SwipeToDelete({ itemId, isEnabled, onDelete, children }: Props) 
       overshootRight={false}
       rightThreshold={ACTION_WIDTH * 0.75}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableWillOpen={requestDeletion}
     >
       {children}
