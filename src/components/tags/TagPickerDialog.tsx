@@ -41,7 +41,7 @@ export function TagPickerDialog({ clipIds, onClose }: Props) {
       title={t('tags.title')}
       message={tags?.length === 0 ? t('tags.empty') : undefined}
       buttons={[
-        { label: t('tags.newTag'), variant: 'tinted', onPress: () => openTagCreator(clipIds) },
+        { label: t('tags.newTag'), variant: 'neutral', onPress: () => openTagCreator(clipIds) },
         { label: t('common:done'), onPress: onClose },
       ]}
     >

@@ -33,6 +33,7 @@ export function SwipeToDelete({ itemId, isEnabled, onDelete, onSwipingChange, ch
   async function requestDeletion(): Promise<void> {
     playHaptic('light');
     await onDelete();
+    onSwipingChange(false);
     swipeableRef.current?.close();
   }
 
