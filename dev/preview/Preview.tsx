@@ -10,8 +10,12 @@ import { startPreview } from './startPreview';
 const DESKTOP_MINIMUM_WIDTH = 900;
 
 const sessionPromise = loadPreviewFont().then(startPreview);
-// Browser flows reach the fakes through this property.
-void sessionPromise.then((session) => Object.assign(window, { previewSession: session }));
+// Browser flows wait for `previewReady`, then reach the fakes through `previewSession`.
+Object.assign(window, {
+  previewReady: sessionPromise.then(
+    (previewSession) => void Object.assign(window, { previewSession }),
+  ),
+});
 
 export function Preview() {
   return (

@@ -12,3 +12,8 @@ textarea:focus {
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #ffffff !important;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

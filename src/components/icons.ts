@@ -22,7 +22,10 @@ export const ICONS = {
     solidPath: 'M12 3.6l2.5 5.6 6 .6-4.5 4.1 1.3 5.9L12 16.7l-5.3 3.1L8 13.9 3.5 9.8l6-.6z',
   },
   info: { ios: 'info.circle', android: 'info' },
-  lock: { ios: 'lock.fill', android: 'lock' },
+  lock: {
+    ios: 'lock.fill',
+    solidPath: 'M6 11h12v9H6zM8.5 11V7.5a3.5 3.5 0 0 1 7 0V11h-.01V7.5a3.49 3.49 0 0 0-6.98 0V11z',
+  },
   marker: { ios: 'flag', android: 'flag' },
   markerSolid: { ios: 'flag.fill', solidPath: 'M6 20V5h12l-3 4.5 3 4.5H6z' },
   microphone: { ios: 'mic', android: 'mic' },

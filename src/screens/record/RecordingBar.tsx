@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   bar: {
     width: '100%',
     maxWidth: 460,
+    marginTop: 10,
     padding: 5,
     borderRadius: 28,
     flexDirection: 'row',

@@ -13,9 +13,16 @@ import { RecordingBar } from '../record/RecordingBar';
 
 const TAB_ICONS = { index: ICONS.microphone, library: ICONS.waveform, settings: ICONS.settings };
 
-type Props = BottomTabBarProps & { onHeightChange: (height: number) => void };
+export const RECORD_TAB_NAME = 'index';
 
-export function FloatingTabBar({ state, navigation, insets, onHeightChange }: Props) {
+type Props = BottomTabBarProps & {
+  bottomOffset: number;
+  onTabsHeightChange: (height: number) => void;
+  onRecordingBarHeightChange: (height: number) => void;
+};
+
+export function FloatingTabBar(props: Props) {
+  const { state, navigation, bottomOffset, onTabsHeightChange, onRecordingBarHeightChange } = props;
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -26,39 +33,48 @@ export function FloatingTabBar({ state, navigation, insets, onHeightChange }: Pr
   }
 
   return (
-    <View
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, 8) }]}
-    >
-      {state.routes[state.index].name !== 'index' && <RecordingBar />}
-      <GlassSurface role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof typeof TAB_ICONS;
-          const isSelected = index === state.index;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              haptic="selection"
-              onPress={() => selectTab(route)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Icon
-                symbol={TAB_ICONS[name]}
-                size={25}
-                color={isSelected ? 'tintColor' : 'primaryLabelColor'}
-              />
-              <AppText
-                variant="toolLabel"
-                color={isSelected ? 'tintLabelColor' : 'primaryLabelColor'}
+    <View style={[styles.container, { bottom: bottomOffset }]}>
+      {state.routes[state.index].name !== RECORD_TAB_NAME && (
+        <View
+          onLayout={(event) => onRecordingBarHeightChange(event.nativeEvent.layout.height)}
+          style={styles.row}
+        >
+          <RecordingBar />
+        </View>
+      )}
+      <View
+        onLayout={(event) => onTabsHeightChange(event.nativeEvent.layout.height)}
+        style={styles.row}
+      >
+        <GlassSurface role="tablist" style={styles.bar}>
+          {state.routes.map((route, index) => {
+            const name = route.name as keyof typeof TAB_ICONS;
+            const isSelected = index === state.index;
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={isSelected}
+                haptic="selection"
+                onPress={() => selectTab(route)}
+                style={[styles.tab, isSelected && styles.selectedTab]}
               >
-                {t(`tabs.${name}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </GlassSurface>
+                <Icon
+                  symbol={TAB_ICONS[name]}
+                  size={25}
+                  color={isSelected ? 'tintColor' : 'primaryLabelColor'}
+                />
+                <AppText
+                  variant="toolLabel"
+                  color={isSelected ? 'tintLabelColor' : 'primaryLabelColor'}
+                >
+                  {t(`tabs.${name}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </GlassSurface>
+      </View>
     </View>
   );
 }
@@ -68,14 +84,11 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
-    paddingTop: 10,
     paddingHorizontal: SCREEN_PADDING,
-    alignItems: 'center',
-    gap: 10,
     pointerEvents: 'box-none',
   },
-  bar: { padding: 4, borderRadius: 32, flexDirection: 'row' },
+  row: { alignItems: 'center', pointerEvents: 'box-none' },
+  bar: { marginTop: 10, padding: 4, borderRadius: 32, flexDirection: 'row' },
   tab: {
     width: 90,
     minHeight: 52,

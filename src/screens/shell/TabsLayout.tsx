@@ -1,23 +1,46 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FloatingTabBar, RECORD_TAB_NAME } from './FloatingTabBar';
 import { TabBarInsetContext } from '../../components/TabBarInsetContext';
 import { CameraLayer } from '../record/CameraLayer';
-import { FloatingTabBar } from './FloatingTabBar';
 
 export function TabsLayout() {
-  const [tabBarHeight, setTabBarHeight] = useState(96);
+  const bottomOffset = Math.max(useSafeAreaInsets().bottom, 8);
+  const [tabsHeight, setTabsHeight] = useState(70);
+  const [recordingBarHeight, setRecordingBarHeight] = useState(0);
+
   return (
-    <TabBarInsetContext value={tabBarHeight}>
+    <>
       <CameraLayer />
       <Tabs
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <FloatingTabBar {...props} onHeightChange={setTabBarHeight} />}
+        screenLayout={({ route, children }) => (
+          <TabBarInsetContext
+            value={
+              bottomOffset + tabsHeight + (route.name === RECORD_TAB_NAME ? 0 : recordingBarHeight)
+            }
+          >
+            {children}
+          </TabBarInsetContext>
+        )}
+        tabBar={(props) => (
+          <FloatingTabBar
+            {...props}
+            bottomOffset={bottomOffset}
+            onTabsHeightChange={setTabsHeight}
+            onRecordingBarHeightChange={setRecordingBarHeight}
+          />
+        )}
       >
-        <Tabs.Screen name="index" options={{ sceneStyle: { backgroundColor: 'transparent' } }} />
+        <Tabs.Screen
+          name={RECORD_TAB_NAME}
+          options={{ sceneStyle: { backgroundColor: 'transparent' } }}
+        />
         <Tabs.Screen name="library" />
         <Tabs.Screen name="settings" />
       </Tabs>
-    </TabBarInsetContext>
+    </>
   );
 }

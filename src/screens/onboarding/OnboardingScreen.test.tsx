@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/helpers/createTestServices';
+import { pressControl } from '../../../test/helpers/userActions';
+import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
+
+async function openMicrophoneStep(promptAnswer: 'granted' | 'denied' = 'granted') {
+  const services = await createTestServices();
+  services.storage.flags.clear();
+  Object.assign(services.permissionService, { promptAnswer }).statuses = {
+    microphone: 'undetermined',
+    camera: 'undetermined',
+    speech: 'undetermined',
+    notifications: 'undetermined',
+  };
+  const app = await renderApp({ services });
+  await pressControl('button', 'I’ll Ask First');
+  return app;
+}
+
+async function pressOnEachPermissionStep(label: string) {
+  for (let stepIndex = 0; stepIndex < 3; stepIndex++) await pressControl('button', label);
+}
+
+test('requests the microphone, the camera and speech recognition in turn', async () => {
+  const { services } = await openMicrophoneStep();
+  const requestPermission = jest.spyOn(services.permissionService, 'requestPermission');
+
+  await pressOnEachPermissionStep('Continue');
+
+  expect(requestPermission.mock.calls).toEqual([['microphone'], ['camera'], ['speech']]);
+});
+
+test('leads to Record when every permission is skipped', async () => {
+  await openMicrophoneStep();
+
+  await pressOnEachPermissionStep('Not Now');
+
+  expect(screen.getByRole('button', { name: 'Start recording' })).toBeOnTheScreen();
+});
+
+test('stores its completion', async () => {
+  const { services } = await openMicrophoneStep();
+
+  await pressOnEachPermissionStep('Not Now');
+
+  expect(await services.flagStore.hasFlag('onboardingCompleted')).toBe(true);
+});
+
+test('offers Open Settings after a denial', async () => {
+  await openMicrophoneStep('denied');
+
+  await pressControl('button', 'Continue');
+
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('shows a permission that was granted in the system settings', async () => {
+  const { services } = await openMicrophoneStep('denied');
+  await pressControl('button', 'Continue');
+  services.permissionService.statuses.microphone = 'granted';
+
+  services.appLifecycle.setState('active');
+  await flushUpdates();
+
+  expect(screen.getByText('The microphone is allowed.')).toBeOnTheScreen();
+});
