@@ -1,0 +1,91 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates } from '../../../../test/helpers/renderApp';
+import { pressControl, renderClipDetail } from '../../../../test/helpers/renderClipDetail';
+
+function getWaveform() {
+  return screen.getByRole('slider', { name: 'Playback position' });
+}
+
+it('shows the elapsed and remaining time of the playing clip', async () => {
+  const { services } = await renderClipDetail();
+  await pressControl('Play');
+
+  act(() => services.getLatestPlayer().reportPosition(14_500));
+
+  expect(screen.getByText('0:14', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('−0:46', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('opens at `startMs` without playing', async () => {
+  const { services } = await renderClipDetail({ query: '?startMs=21000' });
+
+  expect(services.getLatestPlayer()).toMatchObject({ positionMs: 21_000, isPlaying: false });
+});
+
+it('is adjustable without dragging', async () => {
+  await renderClipDetail();
+
+  fireEvent(getWaveform(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await flushUpdates();
+
+  expect(getWaveform()).toHaveAccessibilityValue({ text: '3 seconds of 1 minute' });
+});
+
+it('plays at the chosen speed', async () => {
+  const { services } = await renderClipDetail();
+
+  await pressControl(/Playback speed/);
+  await pressControl('0.5×', 'radio');
+
+  expect(services.getLatestPlayer().rate).toBe(0.5);
+});
+
+it('loops between the positions at which A and B were set', async () => {
+  const { services } = await renderClipDetail({ query: '?startMs=10000' });
+  await pressControl('Loop', 'switch');
+  await pressControl(/Set A/);
+  await pressControl('Forward 10 seconds');
+  await pressControl(/Set B/);
+  await pressControl('Play');
+
+  act(() => services.getLatestPlayer().reportPosition(20_030));
+
+  expect(services.getLatestPlayer()).toMatchObject({ positionMs: 10_000, isPlaying: true });
+});
+
+it('stops when the sheet closes', async () => {
+  const { services } = await renderClipDetail();
+  await pressControl('Play');
+
+  await pressControl('Close');
+
+  expect(services.getLatestPlayer().isReleased).toBe(true);
+});
+
+it('offers a retry after playback fails', async () => {
+  const { services } = await renderClipDetail();
+  await pressControl('Play');
+  act(() => services.getLatestPlayer().emitEvent({ type: 'failed' }));
+
+  await pressControl('Retry');
+
+  expect(services.getLatestPlayer().isPlaying).toBe(true);
+});
+
+it('says that speaker playback is recorded too', async () => {
+  await renderClipDetail({ prepareRuntime: ({ commands }) => commands.startCapture('screen') });
+
+  await pressControl('Play');
+
+  expect(screen.getByText(/being recorded too/)).toBeOnTheScreen();
+});
+
+it('plays a video in full screen', async () => {
+  const { services } = await renderClipDetail({ clip: { type: 'video' } });
+
+  await pressControl('Full screen');
+
+  expect(screen.getByTestId('full-screen-video')).toBeOnTheScreen();
+  expect(services.getLatestPlayer()).toMatchObject({ type: 'video', isPlaying: true });
+});
