@@ -43,7 +43,10 @@ test('edited copy', async ({ page }) => {
 test('playback during a recording', async ({ page }) => {
   await openScenario(page, 'library', BRIDGE_PATH);
   await page.getByRole('button', { name: 'Play', exact: true }).click();
-  await page.evaluate(() => window.previewSession.runtime.commands.startCapture('screen'));
+  const result = await page.evaluate(() =>
+    window.previewSession.runtime?.commands.startCapture('screen'),
+  );
+  expect(result).toEqual({ status: 'started' });
   await expect(page.getByText(/being recorded too/)).toBeVisible();
   await captureScreen(page, 'clip-speaker-hint');
 });

@@ -10,8 +10,8 @@ export function createExpoVideoPlayer(uri: string, listener: PlayerListener): Ex
   const player = createVideoPlayer({ uri });
   player.preservesPitch = true;
   player.timeUpdateEventInterval = UPDATE_INTERVAL_SEC;
-  // Any other mode changes the options of the iOS audio session under a running capture.
-  player.audioMixingMode = 'mixWithOthers';
+  // Interrupts other apps only while audible. The patch of expo-video protects a capture's session.
+  player.audioMixingMode = 'auto';
   let isReleased = false;
   let isReady = false;
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -26,8 +27,10 @@ type Props = {
 export function VideoFrame({ source, thumbnailPath, style }: Props) {
   const { t } = useTranslation('clipDetail');
   const { playback, services } = useRuntime();
+  // An Android player draws into one view only, and a covered route can show the same source.
+  const isFocused = useIsFocused();
   const player = useStore(playback.store, (state) =>
-    state.source?.id === source.id ? state.player : null,
+    isFocused && state.source?.id === source.id ? state.player : null,
   );
   const [isFullScreen, setIsFullScreen] = useState(false);
   const exitFullScreen = useCallback(() => setIsFullScreen(false), []);

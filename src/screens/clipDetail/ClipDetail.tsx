@@ -9,6 +9,7 @@ import { Banner } from '../../components/Banner';
 import { GlassButton } from '../../components/GlassButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useKeyboardHeight } from '../../components/useKeyboardHeight';
+import { useUnloadOnUnmount } from '../../playback/usePlayback';
 import { useRuntime } from '../../RuntimeContext';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { AssistantTab } from './assistant/AssistantTab';
@@ -28,7 +29,7 @@ type Props = { clip: Clip; startMs: number | undefined; initialTab: ClipTab };
 export function ClipDetail({ clip, startMs, initialTab }: Props) {
   const { t } = useTranslation(['clipDetail', 'common']);
   const { clips } = useRuntime();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [isFileMissing] = useState(() => clips.isFileMissing(clip));
@@ -36,6 +37,7 @@ export function ClipDetail({ clip, startMs, initialTab }: Props) {
   const [isEditingTitle, setIsEditingTitle] = useState(false);
   const [isEditingNotes, setIsEditingNotes] = useState(false);
   const actions = useClipActions(clip, isFileMissing);
+  useUnloadOnUnmount(clip.id);
 
   const tabs: ClipTab[] = useIsAssistantVisible()
     ? ['details', 'transcript', 'assistant']
@@ -43,6 +45,7 @@ export function ClipDetail({ clip, startMs, initialTab }: Props) {
   const tab = tabs.includes(requestedTab) ? requestedTab : 'details';
   const isTypingNotes = isEditingNotes && keyboardHeight > 0;
   const layout = getClipLayout({
+    windowWidth,
     windowHeight,
     fontScale,
     clipType: clip.type,

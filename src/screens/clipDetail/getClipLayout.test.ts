@@ -1,13 +1,14 @@
 import { getClipLayout } from './getClipLayout';
 
 const PHONE = {
+  windowWidth: 390,
   windowHeight: 844,
   fontScale: 1,
   clipType: 'audio',
   tab: 'details',
   isTypingNotes: false,
 } as const;
-const SMALL_PHONE = { ...PHONE, windowHeight: 568 };
+const SMALL_PHONE = { ...PHONE, windowWidth: 320, windowHeight: 568 };
 
 it.each([
   ['a phone', PHONE, true],

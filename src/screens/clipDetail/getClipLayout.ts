@@ -1,11 +1,14 @@
 import type { ClipType } from '../../clips/Clip';
+import { SCREEN_PADDING } from '../../theme/tokens';
 import type { ClipTab } from './parseClipParameters';
 
 /** Below this window height, in points at the default text size, the tabs need the toolbar's room. */
 const COMPACT_HEIGHT = 700;
-const VIDEO_HEIGHT_FRACTION = 0.235;
+const MAXIMUM_VIDEO_HEIGHT_FRACTION = 0.25;
+const VIDEO_ASPECT_RATIO = 16 / 9;
 
 type LayoutInput = {
+  windowWidth: number;
   windowHeight: number;
   fontScale: number;
   clipType: ClipType;
@@ -26,11 +29,16 @@ export type ClipLayout = {
 
 /** Shrinks the fixed parts of the screen so that the selected tab keeps usable room. */
 export function getClipLayout(input: LayoutInput): ClipLayout {
-  const { windowHeight, fontScale, clipType, tab, isTypingNotes } = input;
+  const { windowWidth, windowHeight, fontScale, clipType, tab, isTypingNotes } = input;
   // The fixed parts are mostly not text, so they grow by about a quarter of the text scale.
   const isCompact = windowHeight / (1 + (fontScale - 1) / 4) < COMPACT_HEIGHT;
   const isVideoVisible =
     clipType === 'video' && !isTypingNotes && (!isCompact || tab === 'details');
+
+  const videoHeight = Math.min(
+    (windowWidth - 2 * SCREEN_PADDING) / VIDEO_ASPECT_RATIO,
+    windowHeight * MAXIMUM_VIDEO_HEIGHT_FRACTION,
+  );
 
   function getWaveformHeight(): number {
     if (isTypingNotes) return isCompact ? 0 : 56;
@@ -41,7 +49,7 @@ export function getClipLayout(input: LayoutInput): ClipLayout {
   return {
     isTitleVisible: !(isTypingNotes && isCompact),
     titleLineCount: isCompact || isTypingNotes || isVideoVisible ? 1 : 2,
-    videoHeight: isVideoVisible ? Math.round(windowHeight * VIDEO_HEIGHT_FRACTION) : 0,
+    videoHeight: isVideoVisible ? videoHeight : 0,
     waveformHeight: getWaveformHeight(),
     isToolbarVisible: !isCompact && !isTypingNotes,
   };

@@ -100,6 +100,8 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
+    // A marker stays readable when it cannot be played.
+    opacity: 1,
   },
   label: { flex: 1 },
   time: { fontVariant: ['tabular-nums'] },

@@ -51,6 +51,7 @@ export function NotesField({ clip, fillsParent, onEditingChange }: Props) {
 const useStyles = createStylesHook((colors) => ({
   input: {
     ...TEXT_STYLES.callout,
+    lineHeight: 21,
     minHeight: 70,
     paddingHorizontal: 16,
     paddingTop: 14,

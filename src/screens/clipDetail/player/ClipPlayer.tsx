@@ -10,7 +10,6 @@ import { PlaybackWaveform } from '../../../components/player/PlaybackWaveform';
 import { SpeakerHint } from '../../../components/player/SpeakerHint';
 import { VideoFrame } from '../../../components/player/VideoFrame';
 import { getClipSource } from '../../../playback/PlaybackState';
-import { useUnloadOnUnmount } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
 import { SCREEN_PADDING } from '../../../theme/tokens';
 import type { ClipLayout } from '../getClipLayout';
@@ -26,7 +25,6 @@ export function ClipPlayer({ clip, startMs, layout }: Props) {
   const source = getClipSource(clip);
   const { videoHeight, waveformHeight } = layout;
 
-  useUnloadOnUnmount(clip.id);
   const seekClip = useEffectEvent((positionMs: number) => playback.seekSource(source, positionMs));
   useEffect(() => {
     if (startMs !== undefined) seekClip(startMs);
