@@ -1,6 +1,6 @@
+import type { Scenario } from './Scenario';
 import type { Runtime } from '../../src/startRuntime';
 import { SAMPLE_CLIP_IDS } from '../samples/sampleClipData';
-import type { Scenario } from './Scenario';
 
 export const EDITED_CLIP_ID = 'sample-edited';
 

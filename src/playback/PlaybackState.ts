@@ -1,5 +1,5 @@
-import type { Clip, ClipType } from '../clips/Clip';
 import type { MediaPlayer } from './PlaybackServices';
+import type { Clip, ClipType } from '../clips/Clip';
 
 export const MIN_PLAYBACK_RATE = 0.5;
 export const MAX_PLAYBACK_RATE = 2;

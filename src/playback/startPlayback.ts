@@ -1,8 +1,8 @@
-import type { ClipLibrary } from '../clips/startClipLibrary';
-import type { Database } from '../storage/Database';
 import { PlaybackController } from './PlaybackController';
 import type { PlaybackServices } from './PlaybackServices';
 import { startSessionCoordinator } from './startSessionCoordinator';
+import type { ClipLibrary } from '../clips/startClipLibrary';
+import type { Database } from '../storage/Database';
 
 type Dependencies = {
   services: PlaybackServices & { audioSession: { isSpeakerOutput: () => boolean } };

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { SAMPLE_CLIP_IDS } from '../../dev/samples/sampleClipData';
 import { expect, openScenario, test } from './helpers/fixtures';
+import { SAMPLE_CLIP_IDS } from '../../dev/samples/sampleClipData';
 
 const BRIDGE_PATH = `/clip/${SAMPLE_CLIP_IDS.bridge}`;
 

@@ -2,8 +2,8 @@ import { VideoView } from 'expo-video';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { VideoViewProps } from '../../playback/PlaybackServices';
 import type { ExpoVideoPlayer } from './createExpoVideoPlayer';
+import type { VideoViewProps } from '../../playback/PlaybackServices';
 
 export function ExpoVideoView({ player, isFullScreen, onFullScreenExit }: VideoViewProps) {
   const viewRef = useRef<VideoView>(null);

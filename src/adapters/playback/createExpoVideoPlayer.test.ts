@@ -1,8 +1,8 @@
 import { createVideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { EventEmitter } from 'node:events';
 
-import type { PlayerEvent } from '../../playback/PlaybackServices';
 import { createExpoVideoPlayer } from './createExpoVideoPlayer';
+import type { PlayerEvent } from '../../playback/PlaybackServices';
 
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 

@@ -1,6 +1,3 @@
-import { i18next } from '../../i18n/i18n';
-import type { Recording } from '../../recording/startRecording';
-import type { RemoteControl } from '../remote/startRemoteControl';
 import { createWatchLink } from './WatchLink';
 import {
   decodeWatchRequest,
@@ -9,6 +6,9 @@ import {
   type WatchResult,
 } from './watchMessages';
 import type { WatchTransport } from './WatchTransport';
+import { i18next } from '../../i18n/i18n';
+import type { Recording } from '../../recording/startRecording';
+import type { RemoteControl } from '../remote/startRemoteControl';
 
 type Dependencies = {
   services: { watchTransport: WatchTransport };

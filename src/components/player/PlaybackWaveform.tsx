@@ -4,6 +4,8 @@ import { View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } f
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
+import { LoopRangeOverlay } from './LoopRangeOverlay';
+import { useScrubGesture } from './useScrubGesture';
 import { formatSpokenDuration } from '../../i18n/formatDuration';
 import { resamplePeaks } from '../../media/peaks';
 import type { PlaybackSource } from '../../playback/PlaybackState';
@@ -16,8 +18,6 @@ import { getBarCount } from '../waveform/createBarPath';
 import { MarkerFlags } from '../waveform/MarkerFlags';
 import { Playhead } from '../waveform/Playhead';
 import { WaveformBars } from '../waveform/WaveformBars';
-import { LoopRangeOverlay } from './LoopRangeOverlay';
-import { useScrubGesture } from './useScrubGesture';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const NO_PEAKS = new Uint8Array();

@@ -3,15 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsAssistantVisible } from '../../assistant/useIsAssistantVisible';
-import type { Clip } from '../../clips/Clip';
-import { Banner } from '../../components/Banner';
-import { GlassButton } from '../../components/GlassButton';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { useKeyboardHeight } from '../../components/useKeyboardHeight';
 import { useUnloadOnUnmount } from '../../playback/usePlayback';
 import { useRuntime } from '../../RuntimeContext';
-import { SCREEN_PADDING } from '../../theme/tokens';
 import { AssistantTab } from './assistant/AssistantTab';
 import { ClipHeaderActions } from './ClipHeaderActions';
 import { ClipHeading } from './ClipHeading';
@@ -23,6 +16,13 @@ import type { ClipTab } from './parseClipParameters';
 import { ClipPlayer } from './player/ClipPlayer';
 import { TranscriptTab } from './transcript/TranscriptTab';
 import { useClipActions } from './useClipActions';
+import { useIsAssistantVisible } from '../../assistant/useIsAssistantVisible';
+import type { Clip } from '../../clips/Clip';
+import { Banner } from '../../components/Banner';
+import { GlassButton } from '../../components/GlassButton';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useKeyboardHeight } from '../../components/useKeyboardHeight';
+import { SCREEN_PADDING } from '../../theme/tokens';
 
 type Props = { clip: Clip; startMs: number | undefined; initialTab: ClipTab };
 

@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ClipDetail } from './ClipDetail';
+import { ClipSheet } from './ClipSheet';
+import { parseClipParameters } from './parseClipParameters';
 import { useClip } from '../../clips/clipQueries';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ICONS } from '../../components/icons';
 import { LoadingState } from '../../components/LoadingState';
-import { ClipDetail } from './ClipDetail';
-import { ClipSheet } from './ClipSheet';
-import { parseClipParameters } from './parseClipParameters';
 
 export function ClipDetailScreen() {
   const { t } = useTranslation(['clipDetail', 'common']);

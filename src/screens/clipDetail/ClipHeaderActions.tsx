@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import type { ClipAction } from './useClipActions';
 import type { Clip } from '../../clips/Clip';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { GlassButton } from '../../components/GlassButton';
@@ -8,7 +9,6 @@ import { ICONS } from '../../components/icons';
 import { reportWriteFailure } from '../../components/toast/showToast';
 import { useRuntime } from '../../RuntimeContext';
 import { useColors } from '../../theme/useColors';
-import type { ClipAction } from './useClipActions';
 
 type Props = { clip: Clip; actions: ClipAction[]; onRename: () => void };
 

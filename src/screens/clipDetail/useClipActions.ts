@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { closeClipSheet } from './ClipSheet';
 import type { Clip } from '../../clips/Clip';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { ICONS, type IconSymbol } from '../../components/icons';
@@ -10,7 +11,6 @@ import { usePremiumGate } from '../../components/usePremiumGate';
 import { MediaError } from '../../media/MediaEngine';
 import { useRuntime } from '../../RuntimeContext';
 import { InsufficientStorageError } from '../../storage/freeSpace';
-import { closeClipSheet } from './ClipSheet';
 
 export type ClipAction = {
   label: string;

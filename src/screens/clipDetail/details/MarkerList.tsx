@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useMarkerMenu } from './useMarkerMenu';
 import type { Clip, Marker } from '../../../clips/Clip';
 import { useMarkers } from '../../../clips/clipQueries';
 import { AppText } from '../../../components/AppText';
@@ -15,7 +16,6 @@ import { usePlaybackPositionMs } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useColors';
-import { useMarkerMenu } from './useMarkerMenu';
 
 type Props = { clip: Clip; isFileMissing: boolean };
 
