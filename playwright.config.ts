@@ -14,7 +14,6 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
-    viewport: { width: 390, height: 844 },
     locale: 'en-US',
     actionTimeout: 20_000,
     launchOptions: createLaunchOptions(),

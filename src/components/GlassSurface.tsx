@@ -1,13 +1,16 @@
 import { GlassView, isGlassEffectAPIAvailable } from 'expo-glass-effect';
+import { use } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { FLOATING_SHADOW } from '../theme/tokens';
-import { useColors } from '../theme/useColors';
+import { SurfaceContext, useColors } from '../theme/useColors';
 
 /** Liquid Glass where the system has it, and a raised surface elsewhere. */
 export function GlassSurface({ style, ...viewProps }: ViewProps) {
   const colors = useColors();
-  if (isGlassEffectAPIAvailable()) return <GlassView {...viewProps} style={style} />;
+  const isOverVideo = use(SurfaceContext) === 'video';
+  if (isGlassEffectAPIAvailable())
+    return <GlassView {...viewProps} colorScheme={isOverVideo ? 'dark' : 'auto'} style={style} />;
   return (
     <View
       {...viewProps}

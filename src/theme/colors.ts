@@ -9,6 +9,7 @@ const LIGHT_COLORS = {
   timelineSurface: '#F2F2F7',
   controlFill: '#E9E9EE',
   selectedSegmentFill: '#FFFFFF',
+  selectedTabFill: '#E9E9EE',
   scrimFill: 'rgba(0, 0, 0, 0.3)',
   highlightFill: '#FFE88C',
   primaryLabelColor: '#000000',
@@ -20,7 +21,7 @@ const LIGHT_COLORS = {
   // The system colors are for shapes and icons. Text uses the `LabelColor` variants, which keep a
   // contrast of 4.5 on every surface.
   tintColor: '#007AFF',
-  tintLabelColor: '#0062CC',
+  tintLabelColor: '#005FC7',
   tintFill: 'rgba(0, 122, 255, 0.12)',
   tintSolidFill: '#0071E3',
   recordingColor: '#FF3B30',
@@ -51,6 +52,7 @@ const DARK_COLORS: Colors = {
   timelineSurface: '#1C1C1E',
   controlFill: '#2C2C2E',
   selectedSegmentFill: '#636366',
+  selectedTabFill: '#38383A',
   scrimFill: 'rgba(0, 0, 0, 0.6)',
   highlightFill: '#6B5500',
   primaryLabelColor: '#FFFFFF',

@@ -1,13 +1,16 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PALETTES, type Colors } from './colors';
+
+/** `App` provides it, so that one component subscribes to the system's appearance. */
+export const ColorSchemeContext = createContext<'light' | 'dark'>('light');
 
 /** `sheet` lightens the dark fills on sheets and dialogs. `video` is dark in both color schemes. */
 export const SurfaceContext = createContext<'screen' | 'sheet' | 'video'>('screen');
 
 export function useColors(): Colors {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = use(ColorSchemeContext);
   const surface = use(SurfaceContext);
   return surface === 'video' ? PALETTES.dark.screen : PALETTES[colorScheme][surface];
 }

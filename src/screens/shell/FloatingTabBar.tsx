@@ -97,5 +97,5 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: 2,
   },
-  selectedTab: { backgroundColor: colors.controlFill },
+  selectedTab: { backgroundColor: colors.selectedTabFill },
 }));

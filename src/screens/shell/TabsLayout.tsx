@@ -4,10 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FloatingTabBar, RECORD_TAB_NAME } from './FloatingTabBar';
 import { TabBarInsetContext } from '../../components/TabBarInsetContext';
+import { useRecorderSession } from '../../recording/useRecorderSession';
+import { SurfaceContext } from '../../theme/useColors';
 import { CameraLayer } from '../record/CameraLayer';
 
 export function TabsLayout() {
   const bottomOffset = Math.max(useSafeAreaInsets().bottom, 8);
+  const isVideoMode = useRecorderSession().mode === 'video';
   const [tabsHeight, setTabsHeight] = useState(70);
   const [recordingBarHeight, setRecordingBarHeight] = useState(0);
 
@@ -26,12 +29,14 @@ export function TabsLayout() {
           </TabBarInsetContext>
         )}
         tabBar={(props) => (
-          <FloatingTabBar
-            {...props}
-            bottomOffset={bottomOffset}
-            onTabsHeightChange={setTabsHeight}
-            onRecordingBarHeightChange={setRecordingBarHeight}
-          />
+          <SurfaceContext value={isVideoMode && props.state.index === 0 ? 'video' : 'screen'}>
+            <FloatingTabBar
+              {...props}
+              bottomOffset={bottomOffset}
+              onTabsHeightChange={setTabsHeight}
+              onRecordingBarHeightChange={setRecordingBarHeight}
+            />
+          </SurfaceContext>
         )}
       >
         <Tabs.Screen

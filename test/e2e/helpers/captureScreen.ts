@@ -1,14 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { emulateDevice, PHONE, SMALL_PHONE, TABLET } from './emulateDevice';
 import { expect } from './fixtures';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_TIMEOUT_MS = 350;
-
-const PHONE = { width: 390, height: 844, insets: { top: 50, bottom: 24 } };
-const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
-const TABLET = { width: 820, height: 1180, insets: { top: 24, bottom: 20 } };
 
 type CaptureOptions = {
   /** Also captures `NAME-small`, `NAME-tablet` and `NAME-large-text`. Call it last in a test. */
@@ -22,7 +19,6 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${variant}.png` });
   }
 
-  await emulateDevice(page, PHONE);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await writeScreenshot(colorScheme);
@@ -38,12 +34,6 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   await page.evaluate(scaleText, 2);
   await writeScreenshot('large-text');
-}
-
-async function emulateDevice(page: Page, { insets, ...viewport }: typeof PHONE): Promise<void> {
-  await page.setViewportSize(viewport);
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
 async function findViolations(page: Page): Promise<string[]> {

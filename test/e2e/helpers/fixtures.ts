@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { emulateDevice, PHONE } from './emulateDevice';
 import type { PreviewSession } from '../../../dev/preview/startPreview';
 
 declare global {
@@ -17,6 +18,7 @@ export const test = baseTest.extend({
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) problems.push(message.text());
     });
+    await emulateDevice(page, PHONE);
     await runTest(page);
     expect(problems).toEqual([]);
   },
