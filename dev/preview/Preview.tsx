@@ -4,6 +4,7 @@ import { Suspense, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '../../src/App';
+import { HandsFreePanel } from '../controls/HandsFreePanel';
 import { loadPreviewFont } from './loadPreviewFont';
 import { startPreview } from './startPreview';
 
@@ -27,13 +28,14 @@ export function Preview() {
 
 /** Fills a phone or tablet viewport, and centers the app at phone size on a desktop. */
 function PreviewLayout() {
-  const { services } = use(sessionPromise);
+  const { services, runtime } = use(sessionPromise);
   const isDesktop = useWindowDimensions().width >= DESKTOP_MINIMUM_WIDTH;
   return (
     <View style={[styles.page, isDesktop && styles.desktopPage]}>
       <View role="main" style={isDesktop ? styles.phoneFrame : styles.page}>
         <App services={services} />
       </View>
+      {isDesktop && runtime && <HandsFreePanel runtime={runtime} services={services} />}
     </View>
   );
 }

@@ -60,7 +60,7 @@ const DARK_COLORS: Colors = {
   dividerColor: '#38383A',
   unplayedBarColor: '#545458',
   tintColor: '#0A84FF',
-  tintLabelColor: '#55AAFF',
+  tintLabelColor: '#62B1FF',
   tintFill: 'rgba(10, 132, 255, 0.22)',
   recordingColor: '#FF453A',
   destructiveColor: '#FF453A',

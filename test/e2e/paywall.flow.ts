@@ -12,6 +12,6 @@ test('a purchase from the Video toggle leads to a saved video clip', async ({ pa
   await page.getByRole('button', { name: 'Save Clip' }).click();
 
   await expect(page.getByText('Clip saved')).toBeVisible();
-  const clips = await page.evaluate(() => window.previewSession.runtime?.clips.listClips());
+  const clips = await page.evaluate(() => window.previewSession.runtime.clips.listClips());
   expect(clips).toMatchObject([{ type: 'video' }]);
 });

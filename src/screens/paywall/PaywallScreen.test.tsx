@@ -54,7 +54,7 @@ test('shows no message after a cancelled purchase', async () => {
 
   await pressControl('button', UNLOCK);
 
-  expect(screen.queryByText(/store|approval/)).toBeNull();
+  expect(screen.queryByText(/the store|approval/i)).toBeNull();
   expect(screen.getByRole('button', { name: UNLOCK })).toBeEnabled();
 });
 

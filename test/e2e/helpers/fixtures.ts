@@ -6,7 +6,8 @@ import type { PreviewSession } from '../../../dev/preview/startPreview';
 declare global {
   interface Window {
     previewReady: Promise<void>;
-    previewSession: PreviewSession;
+    /** `runtime` is null only in the `start-failure` scenario. */
+    previewSession: PreviewSession & { runtime: object };
   }
 }
 
