@@ -19,7 +19,7 @@ export async function insertClipRows(
   await transaction.runStatement(
     `INSERT INTO clips (
        id, title, type, file_path, duration_ms, created_at, origin, source_clip_id, favorite, notes,
-       transcript_status, summary, summary_source, size_bytes, thumbnail_path, overview_peaks
+       transcript_status, summary, summary_source, size_bytes, thumbnail_path, overview_peaks_json
      ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       clip.id,
@@ -37,7 +37,7 @@ export async function insertClipRows(
       clip.summarySource,
       clip.sizeBytes,
       clip.thumbnailPath,
-      createOverviewPeaks(peaks),
+      JSON.stringify(createOverviewPeaks(peaks)),
     ],
   );
   await transaction.runStatement('INSERT INTO clip_waveforms (clip_id, peaks) VALUES (?, ?)', [

@@ -74,6 +74,7 @@ test('import in progress', async ({ page }) => {
   await chooseFiles(page.getByRole('button', { name: 'Choose Files' }), IMPORT_FILES);
   await captureScreen(page, 'import-progress');
   await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('No clips yet')).toBeVisible();
   await captureScreen(page, 'library-importing');
 });
 

@@ -17,7 +17,7 @@ export type ClipCursor = Pick<Clip, 'createdAt' | 'id'>;
 
 export type ClipListItem = {
   clip: Clip;
-  overviewPeaks: Uint8Array;
+  overviewPeaks: number[];
   /** The normalized query that this item matched, or an empty string. */
   matchedQuery: string;
   spokenMatch: SpokenMatch | null;
@@ -37,8 +37,8 @@ export async function readClipPage(
   const { sql, parameters } = joinConditions(conditions, 'AND');
 
   // CROSS JOIN fixes the join order: the scan runs in result order and stops when the page is full.
-  const rows = await reader.readRows<ClipRow & { overviewPeaks: Uint8Array }>(
-    `SELECT ${CLIP_COLUMNS_SQL}, overview_peaks AS overviewPeaks
+  const rows = await reader.readRows<ClipRow & { overviewPeaksJson: string }>(
+    `SELECT ${CLIP_COLUMNS_SQL}, overview_peaks_json AS overviewPeaksJson
      FROM clip_search_entries AS entries CROSS JOIN clips ON clips.id = entries.clip_id
      WHERE ${sql}
      ORDER BY entries.created_at DESC, entries.clip_id DESC
@@ -51,9 +51,9 @@ export async function readClipPage(
 
   const lastRow = rows.length > CLIP_PAGE_SIZE ? pageRows.at(-1) : undefined;
   return {
-    items: pageRows.map(({ overviewPeaks, ...row }) => ({
+    items: pageRows.map(({ overviewPeaksJson, ...row }) => ({
       clip: parseClipRow(row),
-      overviewPeaks,
+      overviewPeaks: JSON.parse(overviewPeaksJson),
       matchedQuery: query,
       spokenMatch: spokenMatches?.get(row.id) ?? null,
     })),

@@ -38,8 +38,9 @@ export function ClipThumbnail({ item: { clip, overviewPeaks }, isFileMissing }: 
             style={StyleSheet.absoluteFill}
           />
         )}
-        <View style={styles.videoScrim} />
-        <Icon symbol={VIDEO_ICON} size={20} color="inverseLabelColor" />
+        <View style={styles.videoBadge}>
+          <Icon symbol={VIDEO_ICON} size={14} color="inverseLabelColor" />
+        </View>
       </View>
     );
   }
@@ -69,5 +70,12 @@ const useStyles = createStylesHook((colors) => ({
   },
   missingTile: { backgroundColor: colors.warningFill },
   videoTile: { backgroundColor: colors.videoColor },
-  videoScrim: { ...StyleSheet.absoluteFill, backgroundColor: 'rgba(0, 0, 0, 0.2)' },
+  videoBadge: {
+    position: 'absolute',
+    left: 4,
+    bottom: 4,
+    paddingHorizontal: 3,
+    borderRadius: 6,
+    backgroundColor: 'rgba(0, 0, 0, 0.5)',
+  },
 }));

@@ -18,13 +18,13 @@ CREATE TABLE clips (
   size_bytes INTEGER NOT NULL,
   thumbnail_path TEXT,
   -- A few peaks for the library's rows, which never read clip_waveforms.
-  overview_peaks BLOB NOT NULL
+  overview_peaks_json TEXT NOT NULL
 );
 CREATE INDEX clips_by_date ON clips (created_at, id);
 
 CREATE TABLE clip_waveforms (
   clip_id TEXT PRIMARY KEY NOT NULL REFERENCES clips (id) ON DELETE CASCADE,
-  peaks BLOB NOT NULL
+  peaks BLOB
 );
 
 -- The text in both search tables is from normalizeSearchText. This table has one row for each clip,
