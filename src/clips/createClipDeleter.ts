@@ -1,6 +1,6 @@
-import { createEmitter } from '../utils/createEmitter';
 import type { ClipDependencies } from './ClipDependencies';
 import { CLIP_TABLES, JSON_LIST_SQL } from './clipRows';
+import { createEmitter } from '../utils/createEmitter';
 
 export function createClipDeleter({ database, services }: ClipDependencies) {
   const deletedEmitter = createEmitter<string>();

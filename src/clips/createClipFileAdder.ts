@@ -1,9 +1,9 @@
-import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
-import { getClipPath } from '../storage/paths';
 import type { Clip, NewClip } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
 import type { ClipRepository, RelatedWrite } from './ClipRepository';
 import { getExtension, getThumbnailPath } from './fileNames';
+import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
+import { getClipPath } from '../storage/paths';
 
 /** A clip without the fields that come from its file. Known `peaks` skip the decoding. */
 export type ClipDraft = Omit<NewClip, 'filePath' | 'sizeBytes' | 'thumbnailPath' | 'peaks'> & {

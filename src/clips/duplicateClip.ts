@@ -1,7 +1,3 @@
-import { i18next } from '../i18n/i18n';
-import { MediaError } from '../media/MediaEngine';
-import { assertFreeSpace } from '../storage/freeSpace';
-import { getTemporaryPath } from '../storage/paths';
 import type { ActionItemRepository } from './ActionItemRepository';
 import type { Clip } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
@@ -10,6 +6,10 @@ import type { ClipFileAdder } from './createClipFileAdder';
 import { getExtension } from './fileNames';
 import type { MarkerRepository } from './MarkerRepository';
 import type { TranscriptRepository } from './TranscriptRepository';
+import { i18next } from '../i18n/i18n';
+import { MediaError } from '../media/MediaEngine';
+import { assertFreeSpace } from '../storage/freeSpace';
+import { getTemporaryPath } from '../storage/paths';
 
 type Repositories = ClipRepository &
   ClipFileAdder &

@@ -1,9 +1,9 @@
-import { i18next } from '../i18n/i18n';
-import { CLIPS_DIRECTORY } from '../storage/paths';
 import type { ClipDependencies } from './ClipDependencies';
 import type { ClipRepository } from './ClipRepository';
 import { tryExtractThumbnail } from './createClipFileAdder';
 import { removeExtension } from './fileNames';
+import { i18next } from '../i18n/i18n';
+import { CLIPS_DIRECTORY } from '../storage/paths';
 
 /** Returns the IDs of the clips that pending save jobs will insert. */
 export type ReservedClipIdReader = () => Promise<readonly string[]> | readonly string[];

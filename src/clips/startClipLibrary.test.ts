@@ -1,10 +1,10 @@
+import type { AddClipOptions } from './createClipFileAdder';
 import { createFakeAudio, createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
 import { addTestClip } from '../../test/helpers/addTestClip';
 import { createSegments } from '../../test/helpers/createSegments';
 import { createTestServices } from '../../test/helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import { InsufficientStorageError } from '../storage/freeSpace';
-import type { AddClipOptions } from './createClipFileAdder';
 
 let runtime: TestRuntime;
 

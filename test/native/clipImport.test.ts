@@ -83,7 +83,10 @@ it('stores the decoded duration of an MP3 whose header only allows an estimate',
 });
 
 it.each([
-  ['text', (host: HostMedia) => host.fileStore.writeBytes('source.png', Buffer.from('Not media'))],
+  [
+    'text',
+    async (host: HostMedia) => host.fileStore.writeBytes('source.png', Buffer.from('Not media')),
+  ],
   ['a picture', (host: HostMedia) => host.generateFile('source.png', `${PICTURE} -frames:v 1`)],
 ])('refuses %s named as audio and leaves nothing behind', async (_, writeSource) => {
   const host = createHostMedia();

@@ -1,7 +1,7 @@
+import { getMediaFileType } from './getFileType';
 import { addTestClip } from '../../../test/helpers/addTestClip';
 import { startTestRuntime, type TestRuntime } from '../../../test/helpers/startTestRuntime';
 import { InsufficientStorageError } from '../../storage/freeSpace';
-import { getMediaFileType } from './getFileType';
 
 let runtime: TestRuntime;
 

@@ -1,5 +1,5 @@
-import { useDialogs } from '../dialogs/useDialogs';
 import { TagPickerDialog } from './TagPickerDialog';
+import { useDialogs } from '../dialogs/useDialogs';
 
 /** Returns a function that opens the dialog that assigns, creates and edits the tags of `clipIds`. */
 export function useTagPicker(): (clipIds: readonly string[]) => void {

@@ -2,6 +2,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useClipDeletion } from './useClipDeletion';
 import type { Clip } from '../../clips/Clip';
 import { AppText } from '../../components/AppText';
 import { GlassSurface } from '../../components/GlassSurface';
@@ -12,7 +13,6 @@ import { useTagPicker } from '../../components/tags/useTagPicker';
 import { reportWriteFailure } from '../../components/toast/showToast';
 import { Touchable } from '../../components/Touchable';
 import { useRuntime } from '../../RuntimeContext';
-import { useClipDeletion } from './useClipDeletion';
 
 export const SELECTION_BAR_HEIGHT = 56;
 
