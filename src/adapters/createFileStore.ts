@@ -66,8 +66,8 @@ export function createFileStore(): FileStore {
     moveExternalFile: async (uri, path) => new File(uri).move(prepareDestination(path), replace),
     copyExternalFile: async (uri, path) => new File(uri).copy(prepareDestination(path), replace),
     deletePath: (path) => {
-      const { exists, isDirectory } = Paths.info(getFile(path).uri);
-      if (exists) (isDirectory ? getDirectory(path) : getFile(path)).delete();
+      // `exists` is true only for the matching kind of entry.
+      [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete();
     },
     getFreeBytes: () => Paths.availableDiskSpace,
   };
