@@ -17,7 +17,7 @@ export type ProbeResult = MediaInfo & {
   videoFormatId: string | null;
 };
 
-export type DecodeRequest = TimeRange & { path: string; outputPath: string };
+type DecodeRequest = TimeRange & { path: string; outputPath: string };
 
 export type ProcessRequest = PcmFormat & {
   /** Spliced in order, with a short fade at each splice. */
@@ -27,7 +27,7 @@ export type ProcessRequest = PcmFormat & {
   outputPath: string;
 };
 
-export type EncodeRequest = PcmFormat & { ranges: PcmRange[]; bitRate: number; outputPath: string };
+type EncodeRequest = PcmFormat & { ranges: PcmRange[]; bitRate: number; outputPath: string };
 
 export type PositionedSegment = {
   path: string;

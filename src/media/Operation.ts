@@ -11,7 +11,7 @@ import type { FileStore } from '../storage/FileStore';
 import { InsufficientStorageError } from '../storage/freeSpace';
 import { getTemporaryPath } from '../storage/paths';
 
-export type EngineDependencies = {
+type EngineDependencies = {
   stages: MediaStages;
   fileStore: FileStore;
   createId: () => string;

@@ -8,7 +8,7 @@ import {
 } from './wav';
 import type { VideoSize } from '../../../src/media/MediaStages';
 
-export { decodeWav, encodeWav, type PcmAudio };
+export { decodeWav };
 
 /** A fake video is a WAV file with this extra chunk, which players skip. */
 const VIDEO_CHUNK_TAG = 'vide';
@@ -20,7 +20,7 @@ export type FakeVideoTrack = VideoSize & { hasAudio: boolean };
 
 type ToneOptions = { durationMs: number; sampleRate?: number; channelCount?: number };
 
-export function createTone({
+function createTone({
   durationMs,
   sampleRate = DEFAULT_SAMPLE_RATE,
   channelCount = 1,

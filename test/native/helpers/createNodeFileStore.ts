@@ -4,7 +4,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { FileEntry, FileStore } from '../../../src/storage/FileStore';
 
-export type NodeFileStore = FileStore & {
+type NodeFileStore = FileStore & {
   getAbsolutePath: (path: string) => string;
   /** Files only, sorted. */
   listAllPaths: () => string[];

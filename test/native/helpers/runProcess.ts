@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 import { MediaError, type OperationOptions } from '../../../src/media/MediaEngine';
 
-export type ProcessResult = { exitCode: number | null; stdout: Buffer; stderr: string };
+type ProcessResult = { exitCode: number | null; stdout: Buffer; stderr: string };
 
 type ProcessOptions = { cwd?: string; signal?: AbortSignal; onOutput?: (text: string) => void };
 
