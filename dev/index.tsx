@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Expo Router reads the address when it is imported, so this import comes before it.
+import './preview/requestedScenarioName';
 
 import { registerRootComponent } from 'expo';
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import { requestedScenarioName } from './requestedScenarioName';
 import { DATABASE_NAME } from '../../src/adapters/createCommonServices';
 import { getRuntime } from '../../src/getRuntime';
 import type { Runtime } from '../../src/startRuntime';
@@ -16,7 +17,7 @@ export type PreviewSession = { services: DevServices; runtime: Runtime | null };
 
 /** Starts from `?scenario=NAME`, from `first-launch` on the first visit, or from the stored data. */
 export async function startPreview(): Promise<PreviewSession> {
-  const scenario = await takeRequestedScenario();
+  const scenario = await selectScenario(requestedScenarioName);
   if (scenario) await resetStorage();
   const services = createDevServices(await loadBrowserFileStore(scenario !== null));
   if (scenario && !scenario.showsOnboarding)
@@ -33,10 +34,7 @@ export async function startPreview(): Promise<PreviewSession> {
   return { services, runtime };
 }
 
-/** Removes the parameter from the address, so that a reload keeps the data. */
-async function takeRequestedScenario(): Promise<Scenario | null> {
-  const url = new URL(window.location.href);
-  const name = url.searchParams.get('scenario');
+async function selectScenario(name: string | null): Promise<Scenario | null> {
   if (name === null) {
     return (await AsyncStorage.getItem(INITIALIZED_KEY)) ? null : SCENARIOS['first-launch'];
   }
@@ -45,8 +43,6 @@ async function takeRequestedScenario(): Promise<Scenario | null> {
       `Unknown scenario=${name}; expected one of ${Object.keys(SCENARIOS).join(', ')}`,
     );
   }
-  url.searchParams.delete('scenario');
-  window.history.replaceState(null, '', url);
   return SCENARIOS[name];
 }
 

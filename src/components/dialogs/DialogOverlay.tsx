@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { Easing, FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION_DURATION_MS } from '../../theme/tokens';
+import { MOTION_BEZIER, MOTION_DURATION_MS } from '../../theme/tokens';
 import { SurfaceContext, useColors } from '../../theme/useColors';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 
@@ -18,7 +18,7 @@ export function DialogOverlay({ isCovered, onDismiss, children }: Props) {
   const keyboardHeight = useKeyboardHeight();
   return (
     <Animated.View
-      entering={FadeIn.duration(MOTION_DURATION_MS)}
+      entering={FadeIn.duration(MOTION_DURATION_MS).easing(Easing.bezier(...MOTION_BEZIER))}
       accessibilityViewIsModal={!isCovered}
       onAccessibilityEscape={onDismiss}
       style={[
