@@ -10,16 +10,11 @@ for (const { platform, scenario } of PLATFORMS) {
   test(`Shortcuts help for ${platform}`, async ({ page }) => {
     await openScenario(page, scenario, '/settings/shortcuts');
     await expect(page.getByText('Keep a moment without opening the app')).toBeVisible();
+    await captureScreen(page, `shortcuts-${platform}`);
 
-    await captureScreen(page, `shortcuts-${platform}`, { hasSizeVariants: platform === 'ios' });
-  });
-
-  test(`end of the Shortcuts help for ${platform}`, async ({ page }) => {
-    await openScenario(page, scenario, '/settings/shortcuts');
     await page
       .getByText('The watch saves your default clip length.')
       .evaluate((element) => element.scrollIntoView());
-
-    await captureScreen(page, `shortcuts-${platform}-end`);
+    await captureScreen(page, `shortcuts-${platform}-end`, { hasSizeVariants: platform === 'ios' });
   });
 }

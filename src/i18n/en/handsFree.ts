@@ -48,7 +48,7 @@ export const handsFree = {
     title: 'Shortcuts',
     heading: 'Keep a moment without opening the app',
     introduction:
-      'While Aftertake records, each of these saves the last {{length}}, the length selected on Record.',
+      'While Aftertake records, Save Clip saves the last {{length}}. Change the length on Record.',
     siri: {
       title: 'Siri',
       save: '“Save a clip in Aftertake”',
@@ -124,8 +124,7 @@ export const handsFree = {
         'Touch and hold the Aftertake icon.',
         'Tap Save Clip, Start Recording or Stop Recording, or drag one to your home screen.',
       ],
-      footer:
-        'Routines that offer app shortcuts, such as Samsung’s Modes and Routines, list them too.',
+      footer: 'Routine and automation apps that offer app shortcuts list them too.',
     },
     wearOs: {
       title: 'Wear OS watch',
