@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../utils/createEmitter';
 import type { Assistant } from './Assistant';
+import type { Unsubscribe } from '../utils/createEmitter';
 
 export type NetworkMonitor = {
   isOnline: () => Promise<boolean>;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { throwIfAborted } from '../utils/abortSignal';
 import {
   AssistantError,
   type Assistant,
@@ -9,6 +8,7 @@ import {
   type Transcript,
 } from './Assistant';
 import { parseActionItems, parseSummary, parseTitle } from './parseOutput';
+import { throwIfAborted } from '../utils/abortSignal';
 
 export const CLOUD_TIMEOUT_MS = 15_000;
 export const MAXIMUM_REPLY_BYTES = 64 * 1024;

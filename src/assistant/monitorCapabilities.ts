@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { AppLifecycle } from '../utils/AppLifecycle';
 import type { AssistantServices } from './AssistantServices';
 import type { AssistantCapabilities } from './getAssistantMode';
+import type { AppLifecycle } from '../utils/AppLifecycle';
 
 export type CapabilityMonitor = {
   store: StoreApi<AssistantCapabilities>;

@@ -1,17 +1,17 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import type { Clip } from '../clips/Clip';
-import type { ClipLibrary } from '../clips/startClipLibrary';
-import type { SettingsRepository } from '../settings/loadSettings';
-import { rejectOnAbort, throwIfAborted } from '../utils/abortSignal';
-import { createEmitter } from '../utils/createEmitter';
 import type {
   Transcriber,
   TranscriptionFailureReason,
   TranscriptionProgress,
   TranscriptionResult,
 } from './Transcriber';
+import type { Clip } from '../clips/Clip';
+import type { ClipLibrary } from '../clips/startClipLibrary';
+import type { SettingsRepository } from '../settings/loadSettings';
+import { rejectOnAbort, throwIfAborted } from '../utils/abortSignal';
+import { createEmitter } from '../utils/createEmitter';
 
 export type TranscriptionJob = { language: string } & ({ phase: 'queued' } | TranscriptionProgress);
 

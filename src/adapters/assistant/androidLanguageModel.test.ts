@@ -1,5 +1,5 @@
-import { OnDeviceAssistantModule } from '../../../modules/on-device-assistant';
 import { languageModel } from './languageModel.android';
+import { OnDeviceAssistantModule } from '../../../modules/on-device-assistant';
 
 jest.mock('../../../modules/on-device-assistant', () => ({
   OnDeviceAssistantModule: { generateText: jest.fn() },

@@ -1,7 +1,7 @@
 import { AppleTranscription } from '@react-native-ai/apple';
 
-import { createMemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 import { createRecognizers } from './createRecognizers.ios';
+import { createMemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 
 // Results and rejections follow AppleTranscriptionImpl.swift and AppleTranscription.mm.
 

@@ -1,5 +1,5 @@
-import type { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 import { FakeTranscriber } from './FakeTranscriber';
+import type { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 
 export function createTestTranscriptionServices(_fileStore: MemoryFileStore) {
   return {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ResultCard } from './ResultCard';
 import type { ActionItem, AssistantSource } from '../../../clips/Clip';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
@@ -10,7 +11,6 @@ import { Touchable } from '../../../components/Touchable';
 import { useRuntime } from '../../../RuntimeContext';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useColors';
-import { ResultCard } from './ResultCard';
 
 type Props = { items: ActionItem[]; source: AssistantSource };
 
