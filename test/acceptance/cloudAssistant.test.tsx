@@ -49,7 +49,7 @@ async function summarizeClip(
     runtime.assistant.store.subscribe((state) => !state[clipId]?.job && resolve()),
   );
   await act(async () => {
-    answerRequest(await response);
+    await answerRequest(await response);
     await taskEnd;
   });
   await flushUpdates();
@@ -100,7 +100,7 @@ test('nothing is sent without the opt-in', async () => {
 });
 
 test.each<[string, (response: ServerResponse) => unknown, RegExp]>([
-  ['a timeout', () => jest.advanceTimersByTime(CLOUD_TIMEOUT_MS), /took too long/],
+  ['a timeout', () => jest.advanceTimersByTimeAsync(CLOUD_TIMEOUT_MS), /took too long/],
   ['a refusal', (response) => response.writeHead(429).end('{"summary": "No"}'), /turned down/],
   ['a dropped connection', (response) => response.destroy(), /couldn’t be reached/],
   ['a reply that is not JSON', (response) => response.end('<html>'), /couldn’t be used/],

@@ -13,10 +13,14 @@ function pressButton(page: Page, name: string): Promise<void> {
 
 test('transcript', async ({ page }) => {
   await openScenario(page, 'library', `${TOUR_CLIP}?tab=transcript&startMs=16000`);
+  await expect(page.getByText(/the budget for the van/)).toBeVisible();
+  await captureScreen(page, 'transcript-done', { hasSizeVariants: true });
+});
+
+test('transcript share menu', async ({ page }) => {
+  await openScenario(page, 'library', `${TOUR_CLIP}?tab=transcript`);
   await pressButton(page, 'Share transcript');
   await captureScreen(page, 'transcript-share');
-  await page.keyboard.press('Escape');
-  await captureScreen(page, 'transcript-done', { hasSizeVariants: true });
 });
 
 test('no transcript', async ({ page }) => {
@@ -59,7 +63,6 @@ for (const [name, scenario, path] of [
   ['assistant-locked', 'library', `${STUDIO_CLIP}?tab=assistant`],
   ['assistant-empty', 'premium', `${STUDIO_CLIP}?tab=assistant`],
   ['settings-language', 'library', '/settings/language'],
-  ['settings-no-assistant', 'assistant-unavailable', '/settings'],
 ]) {
   test(name, async ({ page }) => {
     await openScenario(page, scenario, path);
@@ -67,8 +70,15 @@ for (const [name, scenario, path] of [
   });
 }
 
+test('settings without a device model', async ({ page }) => {
+  await openScenario(page, 'assistant-unavailable', '/settings');
+  await page.getByText('Transcripts and assistant').evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'settings-no-assistant');
+});
+
 test('assistant results', async ({ page }) => {
   await openScenario(page, 'premium', `${TOUR_CLIP}?tab=assistant`);
+  await expect(page.getByText('Announce on Friday')).toBeVisible();
   await captureScreen(page, 'assistant-results', { hasSizeVariants: true });
 });
 

@@ -99,6 +99,14 @@ test.each([
   await expect(runSession([createErrorEvent(error), ['end']])).rejects.toMatchObject({ code });
 });
 
+test('a permission error of Android is not reported as an unsupported language', async () => {
+  const errorEvent: NativeEvent = ['error', { error: 'service-not-allowed', message: '', code: 9 }];
+
+  await expect(runSession([errorEvent, ...END_EVENTS])).rejects.toMatchObject({
+    code: 'microphonePermission',
+  });
+});
+
 test('an error without an end event still rejects', async () => {
   const result = runSession([createErrorEvent('audio-capture')]).catch((error) => error);
 

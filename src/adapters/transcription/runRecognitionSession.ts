@@ -26,7 +26,16 @@ const ERROR_CODES: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechRecogniz
     'not-allowed': 'microphonePermission',
   };
 
+/** Android's ERROR_INSUFFICIENT_PERMISSIONS, which the library names `service-not-allowed`. */
+const ANDROID_PERMISSION_ERROR_CODE = 9;
+
 type Session = { uri: string; durationMs: number; locale: string; signal: AbortSignal };
+
+function createRecognizerError({ error, message, code }: ExpoSpeechRecognitionErrorEvent) {
+  const errorCode =
+    code === ANDROID_PERMISSION_ERROR_CODE ? 'microphonePermission' : ERROR_CODES[error];
+  return new SpeechRecognizerError(errorCode ?? 'recognition', `${error}: ${message}`);
+}
 
 function getTimedTexts(results: ExpoSpeechRecognitionResult[], durationMs: number): TimedText[] {
   if (results.some((result) => result.segments.length === 0)) {
@@ -62,9 +71,8 @@ export function runRecognitionSession(session: Session): Promise<TimedText[]> {
       clearTimeout(timeoutId);
       signal.removeEventListener('abort', abortSession);
       subscriptions.forEach((subscription) => subscription.remove());
-      if (!failure) return resolve(getTimedTexts(results, durationMs));
-      const code = ERROR_CODES[failure.error] ?? 'recognition';
-      reject(new SpeechRecognizerError(code, `${failure.error}: ${failure.message}`));
+      if (failure) reject(createRecognizerError(failure));
+      else resolve(getTimedTexts(results, durationMs));
     }
 
     const subscriptions = [

@@ -14,6 +14,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ICONS, type IconSymbol } from '../../../components/icons';
+import { LoadingState } from '../../../components/LoadingState';
 import { Pill } from '../../../components/Pill';
 import { usePremiumGate } from '../../../components/usePremiumGate';
 import { useRuntime } from '../../../RuntimeContext';
@@ -29,8 +30,9 @@ export function AssistantTab({ clip }: Props) {
   const mode = useAssistantMode();
   const { isLocked, runWhenUnlocked } = usePremiumGate('assistant');
   const { job, suggestedTitle, emptyActionItemsSource } = useClipAssistantState(clip.id);
-  const { data: actionItems = [], isError, refetch } = useActionItems(clip.id);
+  const { data: actionItems = [], isPending, isError, refetch } = useActionItems(clip.id);
 
+  if (isPending) return <LoadingState />;
   // Stored results stay readable after a refund.
   if (isLocked && clip.summary === null && actionItems.length === 0) {
     return (

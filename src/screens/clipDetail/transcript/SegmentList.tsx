@@ -15,6 +15,8 @@ import { findSegmentIndex } from '../../../transcription/findSegmentIndex';
 const SEEK_TOLERANCE_MS = 100;
 /** Keeps the previous segment in view above the current one. */
 const CURRENT_ROW_VIEW_POSITION = 0.35;
+/** Opening the tab and scrubbing jump instead, so that the rows between are never rendered. */
+const MAXIMUM_ANIMATED_ROW_COUNT = 5;
 
 type Props = { clip: Clip; segments: TranscriptSegment[] };
 
@@ -22,6 +24,7 @@ export function SegmentList({ clip, segments }: Props) {
   const { playback } = useRuntime();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TranscriptSegment>>(null);
+  const followedIndexRef = useRef<number | null>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
   const currentIndex = useSourceState(clip.id, ({ positionMs }) =>
@@ -30,10 +33,13 @@ export function SegmentList({ clip, segments }: Props) {
 
   useEffect(() => {
     if (!isLoaded || !isFollowing) return;
+    const index = Math.max(currentIndex, 0);
+    const distance = Math.abs(index - (followedIndexRef.current ?? Infinity));
+    followedIndexRef.current = index;
     void listRef.current?.scrollToIndex({
-      index: Math.max(currentIndex, 0),
+      index,
       viewPosition: CURRENT_ROW_VIEW_POSITION,
-      animated: !isMotionReduced,
+      animated: !isMotionReduced && distance <= MAXIMUM_ANIMATED_ROW_COUNT,
     });
   }, [currentIndex, isFollowing, isLoaded, isMotionReduced]);
 

@@ -16,18 +16,18 @@ export function useLanguageMenu() {
   const { data: locales = { installed: [], downloadable: [] } } = useSupportedLocales();
 
   /** Resolves with a BCP 47 tag, or null on dismissal. */
-  async function chooseLanguage(): Promise<string | null> {
-    const actions = listLanguageChoices(selectedLanguage).flatMap((choice) => {
-      const support = getLanguageSupport(choice.language, locales);
-      if (support === 'unsupported') return [];
-      const subtitle = support === 'downloadable' ? t('languagePage.downloadable') : undefined;
-      return {
-        value: choice.language,
-        label: choice.name,
-        isSelected: choice.isSelected,
-        subtitle,
-      };
-    });
+  function chooseLanguage(): Promise<string | null> {
+    const choices = listLanguageChoices(selectedLanguage);
+    const actions = (['installed', 'downloadable'] as const).flatMap((support) =>
+      choices
+        .filter(({ language }) => getLanguageSupport(language, locales) === support)
+        .map(({ language, name, isSelected }) => ({
+          value: language,
+          label: name,
+          subtitle: support === 'downloadable' ? t('languagePage.downloadable') : undefined,
+          isSelected,
+        })),
+    );
     return dialogs.chooseAction({ title: t('languageMenu'), actions });
   }
 
