@@ -8,8 +8,9 @@ import {
 } from '../fakes/assistant/startAssistantServer';
 import type { TestClipOptions } from '../helpers/addTestClip';
 import { flushUpdates } from '../helpers/renderApp';
-import { pressControl, renderClipTab } from '../helpers/renderClipTab';
+import { renderClipTab } from '../helpers/renderClipTab';
 import type { TestRuntime } from '../helpers/startTestRuntime';
+import { pressControl } from '../helpers/userActions';
 
 const TRANSCRIPT_SEGMENTS = [
   { startMs: 0, endMs: 900, text: 'We need a van.', language: 'en-US' },
@@ -44,7 +45,7 @@ async function summarizeClip(
   answerRequest: (response: ServerResponse) => unknown,
 ): Promise<void> {
   const response = server.waitForRequest();
-  await pressControl('Summarize');
+  await pressControl('button', 'Summarize');
   const taskEnd = new Promise<void>((resolve) =>
     runtime.assistant.store.subscribe((state) => !state[clipId]?.job && resolve()),
   );
@@ -59,7 +60,7 @@ test('acceptance 8: offline, Summarize shows an error and stores no summary', as
   const { services, readClip } = await renderAssistant();
   act(() => services.networkMonitor.setOnline(false));
 
-  await pressControl('Summarize');
+  await pressControl('button', 'Summarize');
 
   expect(screen.getByText('Couldn’t summarize')).toBeOnTheScreen();
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();

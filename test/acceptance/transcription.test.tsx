@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addTestClip } from '../helpers/addTestClip';
 import { flushUpdates, renderApp } from '../helpers/renderApp';
-import { pressControl, renderClipTab } from '../helpers/renderClipTab';
+import { renderClipTab } from '../helpers/renderClipTab';
 import { startTestRuntime } from '../helpers/startTestRuntime';
+import { pressControl } from '../helpers/userActions';
 
 test('acceptance 6: search finds a word of a transcript that the queue made', async () => {
   jest.useRealTimers();
@@ -24,7 +25,7 @@ test('acceptance 6: search finds a word of a transcript that the queue made', as
 test('acceptance 7: a language that the device cannot transcribe is unsupported', async () => {
   const { readClip } = await renderClipTab('transcript', { settings: { language: 'fi-FI' } });
 
-  await pressControl('Transcribe');
+  await pressControl('button', 'Transcribe');
 
   expect((await readClip())?.transcriptStatus).toBe('unsupported');
   expect(

@@ -1,8 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { addTestClip, type TestClipOptions } from './addTestClip';
 import { createTestServices, type TestServices } from './createTestServices';
-import { flushUpdates, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 import { startTestRuntime } from './startTestRuntime';
 import type { Settings } from '../../src/settings/Settings';
 
@@ -23,10 +21,4 @@ export async function renderClipTab(tab: 'transcript' | 'assistant', options: Op
   const { id: clipId } = await addTestClip(runtime, options.clip);
   const app = await renderApp({ runtime, url: `/clip/${clipId}?tab=${tab}` });
   return { ...app, clipId, readClip: () => runtime.clips.getClip(clipId) };
-}
-
-/** Presses a control, and runs the promises that the press starts. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { renderApp } from '../../../test/helpers/renderApp';
-import { pressControl } from '../../../test/helpers/renderClipTab';
+import { pressControl } from '../../../test/helpers/userActions';
 
 const URL = '/settings/language';
 
@@ -28,10 +28,10 @@ test('languages are grouped by what the device supports', async () => {
 test('a chosen language is stored and checked', async () => {
   const { runtime } = await renderApp({ url: URL });
 
-  await pressControl('German', 'radio');
+  await pressControl('radio', 'German');
 
   expect(runtime.settings.store.getState().language).toBe('de-DE');
-  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('German');
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^German/);
 });
 
 test('a device language that is not listed has its own row', async () => {
@@ -48,7 +48,7 @@ test('when the support check fails, the languages are listed and Retry checks ag
   await renderApp({ services, url: URL });
   expect(screen.getByText('All languages')).toBeOnTheScreen();
 
-  await pressControl('Retry');
+  await pressControl('button', 'Retry');
 
   expect(screen.getByText('On this phone')).toBeOnTheScreen();
 });

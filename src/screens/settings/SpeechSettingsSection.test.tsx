@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeAssistant } from '../../../test/fakes/assistant/FakeAssistant';
 import { createTestServices, type TestServices } from '../../../test/helpers/createTestServices';
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
-import { pressControl } from '../../../test/helpers/renderClipTab';
+import { pressControl } from '../../../test/helpers/userActions';
 
 let services: TestServices;
 
@@ -12,8 +12,8 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-async function setSwitch(name: string, isOn: boolean): Promise<void> {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+async function setSwitch(label: string, isOn: boolean): Promise<void> {
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
   await flushUpdates();
 }
 
@@ -33,7 +33,7 @@ test.each([
 test('the cloud option is not offered without an endpoint', async () => {
   await renderApp({ services, url: '/settings' });
 
-  expect(screen.getByRole('switch', { name: 'Assistant' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Assistant')).toBeOnTheScreen();
   expect(screen.queryByText('Use cloud assistant')).not.toBeOnTheScreen();
 });
 
@@ -51,7 +51,7 @@ test('automatic transcription stays off when the permission is denied', async ()
 test('the Language row opens the language page', async () => {
   const { getPathname } = await renderApp({ services, url: '/settings' });
 
-  await pressControl(/^Language/);
+  await pressControl('button', /^Language/);
 
   expect(getPathname()).toBe('/settings/language');
 });

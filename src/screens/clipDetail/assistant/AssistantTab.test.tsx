@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import {
   FAKE_SUMMARY,
@@ -6,7 +6,8 @@ import {
   FakeAssistant,
 } from '../../../../test/fakes/assistant/FakeAssistant';
 import type { TestServices } from '../../../../test/helpers/createTestServices';
-import { pressControl, renderClipTab } from '../../../../test/helpers/renderClipTab';
+import { renderClipTab } from '../../../../test/helpers/renderClipTab';
+import { pressControl } from '../../../../test/helpers/userActions';
 
 function removeDeviceModel(services: TestServices): void {
   services.deviceAssistant.availability = 'unavailable';
@@ -16,7 +17,7 @@ function removeDeviceModel(services: TestServices): void {
 test('a summary says that it was made on the phone', async () => {
   await renderClipTab('assistant');
 
-  await pressControl('Summarize');
+  await pressControl('button', 'Summarize');
 
   expect(screen.getByText(FAKE_SUMMARY)).toBeOnTheScreen();
   expect(screen.getByText('Summary · made on this phone')).toBeOnTheScreen();
@@ -27,9 +28,9 @@ test.each([
   ['Dismiss', 'Test clip'],
 ])('after "%s" on a suggested title, the title is "%s"', async (label, expectedTitle) => {
   const { readClip } = await renderClipTab('assistant');
-  await pressControl('Suggest title');
+  await pressControl('button', 'Suggest title');
 
-  await pressControl(label);
+  await pressControl('button', label);
 
   expect((await readClip())?.title).toBe(expectedTitle);
   expect(screen.queryByText(/Suggested title/)).not.toBeOnTheScreen();
@@ -37,10 +38,10 @@ test.each([
 
 test('a ticked action item stays ticked after another run', async () => {
   await renderClipTab('assistant');
-  await pressControl('Action items');
-  await pressControl('Confirm the venue', 'checkbox');
+  await pressControl('button', 'Action items');
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Confirm the venue' }));
 
-  await pressControl('Action items');
+  await pressControl('button', 'Action items');
 
   expect(screen.getByRole('checkbox', { name: 'Confirm the venue' })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Announce on Friday' })).not.toBeChecked();
@@ -50,7 +51,7 @@ test('a clip without action items says so', async () => {
   const { services } = await renderClipTab('assistant');
   services.deviceAssistant.actionItems = [];
 
-  await pressControl('Action items');
+  await pressControl('button', 'Action items');
 
   expect(screen.getByText('No action items in this clip')).toBeOnTheScreen();
 });
@@ -59,7 +60,7 @@ test('a task shows that it transcribes first', async () => {
   const { services } = await renderClipTab('assistant');
   void services.transcriber.holdNextJob();
 
-  await pressControl('Summarize');
+  await pressControl('button', 'Summarize');
 
   expect(screen.getByText('Transcribing first')).toBeOnTheScreen();
 });
@@ -68,10 +69,10 @@ test('the tasks are disabled until a running one is cancelled', async () => {
   const { services } = await renderClipTab('assistant');
   services.deviceAssistant.isStalled = true;
 
-  await pressControl('Summarize');
+  await pressControl('button', 'Summarize');
   expect(screen.getByRole('button', { name: 'Suggest title' })).toBeDisabled();
 
-  await pressControl('Cancel');
+  await pressControl('button', 'Cancel');
   expect(screen.getByRole('button', { name: 'Suggest title' })).toBeEnabled();
 });
 
@@ -79,7 +80,7 @@ test('a model error shows a toast without the exception message', async () => {
   const { services } = await renderClipTab('assistant');
   services.deviceAssistant.error = new Error('GenerationError 4');
 
-  await pressControl('Suggest title');
+  await pressControl('button', 'Suggest title');
 
   expect(screen.getByText('Couldn’t suggest a title')).toBeOnTheScreen();
   expect(screen.queryByText(/GenerationError/)).not.toBeOnTheScreen();
@@ -88,7 +89,7 @@ test('a model error shows a toast without the exception message', async () => {
 test('without premium the tab leads to the Paywall', async () => {
   const { getPathname } = await renderClipTab('assistant', { isPremium: false });
 
-  await pressControl('See Premium');
+  await pressControl('button', 'See Premium');
 
   expect(getPathname()).toBe('/paywall');
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../../../test/helpers/renderApp';
-import { pressControl, renderClipTab } from '../../../../test/helpers/renderClipTab';
+import { renderClipTab } from '../../../../test/helpers/renderClipTab';
+import { pressControl } from '../../../../test/helpers/userActions';
 import type { TouchableProps } from '../../../components/Touchable';
 
 /** The label of every `Touchable` render. Each segment row renders one. */
@@ -34,7 +35,7 @@ async function renderPlayingTranscript() {
   const { services } = await renderClipTab('transcript', {
     clip: { durationMs: SEGMENT_COUNT * SEGMENT_MS, transcriptSegments },
   });
-  await pressControl('0:00, Sentence 0');
+  await pressControl('button', '0:00, Sentence 0');
   await flushUpdates(1_000);
   takeRenderedRows();
   return async function playUntil(positionMs: number): Promise<void> {
@@ -80,6 +81,6 @@ test('after a drag the list stays where it is until Follow playback is pressed',
   await playUntil(1_500 * SEGMENT_MS);
   expect(screen.queryByText('Sentence 1500')).not.toBeOnTheScreen();
 
-  await pressControl('Follow playback');
+  await pressControl('button', 'Follow playback');
   expect(screen.getByText('Sentence 1500')).toBeOnTheScreen();
 });

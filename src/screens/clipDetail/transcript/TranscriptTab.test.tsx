@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FAKE_SEGMENTS } from '../../../../test/fakes/transcription/FakeTranscriber';
 import { flushUpdates } from '../../../../test/helpers/renderApp';
-import { pressControl, renderClipTab } from '../../../../test/helpers/renderClipTab';
+import { renderClipTab } from '../../../../test/helpers/renderClipTab';
 import type { TestRuntime } from '../../../../test/helpers/startTestRuntime';
+import { pressControl } from '../../../../test/helpers/userActions';
 
 const TRANSCRIBED_CLIP = {
   title: 'Tour',
@@ -13,14 +14,14 @@ const BUDGET_TEXT = 'The budget has to cover the van.';
 
 async function startHeldJob(services: TestRuntime['services']) {
   const heldJob = services.transcriber.holdNextJob();
-  await pressControl('Transcribe');
+  await pressControl('button', 'Transcribe');
   return heldJob;
 }
 
 test('Transcribe shows the segments with their times', async () => {
   await renderClipTab('transcript');
 
-  await pressControl('Transcribe');
+  await pressControl('button', 'Transcribe');
 
   expect(screen.getByRole('button', { name: `0:12, ${BUDGET_TEXT}` })).toBeOnTheScreen();
 });
@@ -49,7 +50,7 @@ test('Cancel returns to the Transcribe button', async () => {
   const { services } = await renderClipTab('transcript');
   await startHeldJob(services);
 
-  await pressControl('Cancel');
+  await pressControl('button', 'Cancel');
 
   expect(screen.getByText('No transcript yet')).toBeOnTheScreen();
 });
@@ -58,7 +59,7 @@ test('a clip without speech says so', async () => {
   const { services } = await renderClipTab('transcript');
   services.transcriber.segments = [];
 
-  await pressControl('Transcribe');
+  await pressControl('button', 'Transcribe');
 
   expect(screen.getByText('No speech found')).toBeOnTheScreen();
 });
@@ -67,7 +68,7 @@ test('a failure says its reason once, in the tab', async () => {
   const { services } = await renderClipTab('transcript');
   services.transcriber.failureReason = 'languageDownload';
 
-  await pressControl('Transcribe');
+  await pressControl('button', 'Transcribe');
 
   expect(screen.getAllByText(/The language didn’t download/)).toHaveLength(1);
 });
@@ -75,7 +76,7 @@ test('a failure says its reason once, in the tab', async () => {
 test('Retry transcribes a clip that failed', async () => {
   await renderClipTab('transcript', { clip: { transcriptStatus: 'failed' } });
 
-  await pressControl('Retry');
+  await pressControl('button', 'Retry');
 
   expect(screen.getByText(BUDGET_TEXT)).toBeOnTheScreen();
 });
@@ -83,7 +84,7 @@ test('Retry transcribes a clip that failed', async () => {
 test('a job that fails after the screen has closed shows a toast', async () => {
   const { services } = await renderClipTab('transcript');
   const { finishJob } = await startHeldJob(services);
-  await pressControl('Close');
+  await pressControl('button', 'Close');
   services.transcriber.failureReason = 'recognition';
 
   finishJob();
@@ -100,8 +101,8 @@ test('denying the permission prompt offers the system settings', async () => {
     },
   });
 
-  await pressControl('Transcribe');
-  await pressControl('Open Settings');
+  await pressControl('button', 'Transcribe');
+  await pressControl('button', 'Open Settings');
 
   expect(services.permissionService.settingsOpenCount).toBe(1);
 });
@@ -112,9 +113,9 @@ test('an unsupported clip can be transcribed in another language', async () => {
     settings: { language: 'fi-FI' },
   });
 
-  await pressControl('Spoken language, Finnish');
-  await pressControl('German', 'radio');
-  await pressControl('Retry');
+  await pressControl('button', 'Spoken language, Finnish');
+  await pressControl('radio', 'German');
+  await pressControl('button', 'Retry');
 
   expect(screen.getByText(BUDGET_TEXT)).toBeOnTheScreen();
 });
@@ -123,9 +124,9 @@ test('transcribing again replaces the transcript after a confirmation', async ()
   const { services } = await renderClipTab('transcript', { clip: TRANSCRIBED_CLIP });
   services.transcriber.segments = [{ startMs: 0, endMs: 900, text: 'Guten Tag.' }];
 
-  await pressControl('Transcribe again');
-  await pressControl('German', 'radio');
-  await pressControl('Transcribe');
+  await pressControl('button', 'Transcribe again');
+  await pressControl('radio', 'German');
+  await pressControl('button', 'Transcribe');
 
   expect(screen.getByText('Guten Tag.')).toBeOnTheScreen();
   expect(screen.queryByText(BUDGET_TEXT)).not.toBeOnTheScreen();
@@ -134,7 +135,7 @@ test('transcribing again replaces the transcript after a confirmation', async ()
 test('tapping a segment plays from its start', async () => {
   const { services } = await renderClipTab('transcript', { clip: TRANSCRIBED_CLIP });
 
-  await pressControl(`0:12, ${BUDGET_TEXT}`);
+  await pressControl('button', `0:12, ${BUDGET_TEXT}`);
 
   expect(services.getLatestPlayer()).toMatchObject({ isPlaying: true, positionMs: 12_000 });
 });
@@ -142,7 +143,7 @@ test('tapping a segment plays from its start', async () => {
 test('Copy puts the text on the clipboard', async () => {
   const { services } = await renderClipTab('transcript', { clip: TRANSCRIBED_CLIP });
 
-  await pressControl('Copy transcript');
+  await pressControl('button', 'Copy transcript');
 
   expect(services.copyToClipboard).toHaveBeenCalledWith(
     `Let’s plan the spring tour.\n${BUDGET_TEXT}\nI will confirm the venue.`,
@@ -155,8 +156,8 @@ test.each([
 ])('"%s" shares %s', async (label, name, expectedText) => {
   const { services } = await renderClipTab('transcript', { clip: TRANSCRIBED_CLIP });
 
-  await pressControl('Share transcript');
-  await pressControl(label);
+  await pressControl('button', 'Share transcript');
+  await pressControl('button', label);
 
   const [file] = services.shareSheet.sharedFiles;
   expect(file.name).toBe(name);
@@ -170,7 +171,7 @@ test('a recording continues through a transcription', async () => {
     services.microphone.emitSeconds(1);
   });
 
-  await pressControl('Transcribe');
+  await pressControl('button', 'Transcribe');
   act(() => services.microphone.emitSeconds(1));
 
   expect(runtime.recording.sessionStore.getState().state).toBe('recording');
