@@ -34,10 +34,7 @@ export function createTranscriptRepository({ database, services }: ClipDependenc
   };
 }
 
-export function readTranscriptSegments(
-  reader: SqlReader,
-  clipId: string,
-): Promise<TranscriptSegment[]> {
+function readTranscriptSegments(reader: SqlReader, clipId: string): Promise<TranscriptSegment[]> {
   return reader.readRows<TranscriptSegment>(
     `SELECT id, clip_id AS clipId, start_ms AS startMs, end_ms AS endMs, text, language
      FROM transcript_segments WHERE clip_id = ? ORDER BY start_ms, rowid`,

@@ -21,12 +21,15 @@ export function createClipDeleter({ database, services }: ClipDependencies) {
     );
     const deletedPaths = rows.map(({ path }) => path).filter(tryDeleteFile);
     if (deletedPaths.length === 0) return;
-    await database.runTransaction(['pending_file_deletions'], (transaction) =>
-      transaction.runStatement(
-        `DELETE FROM pending_file_deletions WHERE path IN ${JSON_LIST_SQL}`,
-        [JSON.stringify(deletedPaths)],
-      ),
-    );
+    // A full disk must not fail a launch or a finished deletion. The next call removes the rows.
+    await database
+      .runTransaction(['pending_file_deletions'], (transaction) =>
+        transaction.runStatement(
+          `DELETE FROM pending_file_deletions WHERE path IN ${JSON_LIST_SQL}`,
+          [JSON.stringify(deletedPaths)],
+        ),
+      )
+      .catch(() => undefined);
   }
 
   /** Deletes the rows and records the files in one transaction, then deletes the files. */

@@ -113,6 +113,17 @@ describe('deleteClips', () => {
     expect(runtime.services.fileStore.listAllPaths()).toEqual([]);
   });
 
+  it('succeeds when the record of the deleted file cannot be removed', async () => {
+    const clip = await addTestClip(runtime);
+    await runtime.services.storage.connection.execAsync(
+      "CREATE TRIGGER full_disk BEFORE DELETE ON pending_file_deletions BEGIN SELECT RAISE(ABORT, 'full'); END",
+    );
+
+    await runtime.clips.deleteClips([clip.id]);
+
+    expect(runtime.services.fileStore.listAllPaths()).toEqual([]);
+  });
+
   it('makes late writes for the clip do nothing', async () => {
     const { id } = await addTestClip(runtime);
     await runtime.clips.deleteClips([id]);

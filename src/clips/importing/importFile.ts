@@ -16,7 +16,7 @@ export const MAXIMUM_IMPORT_HOURS = 6;
 export type ImportFailure =
   'unsupported' | 'empty' | 'tooLong' | 'insufficientStorage' | 'unreadable' | 'failed';
 
-export class ImportError extends Error {
+class ImportError extends Error {
   constructor(
     readonly failure: ImportFailure,
     fileName: string,

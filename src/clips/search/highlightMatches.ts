@@ -21,7 +21,7 @@ function normalizeCluster(cluster: string): string {
 }
 
 /** Returns the ranges of the original `text` that match `normalizedQuery`, without overlaps. */
-export function findMatchRanges(text: string, normalizedQuery: string): TextRange[] {
+function findMatchRanges(text: string, normalizedQuery: string): TextRange[] {
   if (normalizedQuery === '') return [];
 
   let normalizedText = '';

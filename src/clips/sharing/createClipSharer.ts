@@ -9,7 +9,7 @@ import { getFileType, getMediaFileType } from './getFileType';
 
 const SHARE_DIRECTORY = getTemporaryPath('share');
 
-export type TextFile = { title: string; extension: 'txt' | 'srt'; text: string };
+type TextFile = { title: string; extension: 'txt' | 'srt'; text: string };
 
 export function createClipSharer({ services }: ClipDependencies) {
   const { fileStore, shareSheet } = services;

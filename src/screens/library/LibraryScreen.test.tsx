@@ -182,6 +182,7 @@ describe('deletion', () => {
   it('keeps the clip when the confirmation is cancelled', async () => {
     await renderLibrary([TALK]);
     fireEvent(getClipRow('Talk'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+    await flushUpdates();
 
     await pressButton('Cancel');
 
@@ -206,6 +207,7 @@ describe('Select mode', () => {
     await renderLibrary([TALK]);
 
     fireEvent(getClipRow('Talk'), 'longPress');
+    await flushUpdates();
 
     expect(screen.getByText('1 Selected')).toBeOnTheScreen();
   });
