@@ -32,7 +32,7 @@ function createScrubGesture(
     if (width > 0) playback.seekSource(source, (x / width) * source.durationMs);
   }
 
-  const tap = Gesture.Tap().runOnJS(true).withTestId('waveform-tap').onStart(seekToTouch);
+  const tap = Gesture.Tap().runOnJS(true).onStart(seekToTouch);
   const pan = Gesture.Pan()
     .runOnJS(true)
     .withTestId('waveform-pan')

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { flushUpdates } from '../../../../test/helpers/renderApp';
 import { pressControl, renderClipDetail } from '../../../../test/helpers/renderClipDetail';
@@ -30,6 +31,24 @@ it('is adjustable without dragging', async () => {
   await flushUpdates();
 
   expect(getWaveform()).toHaveAccessibilityValue({ text: '3 seconds of 1 minute' });
+});
+
+it('continues playing from where a drag ends', async () => {
+  const { services } = await renderClipDetail();
+  fireEvent(getWaveform(), 'layout', { nativeEvent: { layout: { width: 300, height: 100 } } });
+  await pressControl('Play');
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('waveform-pan'), [
+      { x: 30 },
+      { x: 60 },
+      { x: 150 },
+      { x: 150 },
+    ]),
+  );
+  await flushUpdates();
+
+  expect(services.getLatestPlayer()).toMatchObject({ positionMs: 30_000, isPlaying: true });
 });
 
 it('plays at the chosen speed', async () => {
