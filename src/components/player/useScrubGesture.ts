@@ -26,7 +26,8 @@ function createScrubGesture(
   width: number,
   isInsideList: boolean,
 ) {
-  let wasPlaying = false;
+  // The worklets Babel plugin copies captured variables into each callback, so they share an object.
+  const drag = { wasPlaying: false };
 
   function seekToTouch({ x }: { x: number }): void {
     if (width > 0) playback.seekSource(source, (x / width) * source.durationMs);
@@ -38,14 +39,15 @@ function createScrubGesture(
     .withTestId('waveform-pan')
     .onStart((event) => {
       playHaptic('selection');
-      wasPlaying = selectSourceState(playback.store.getState(), source.id).status === 'playing';
+      drag.wasPlaying =
+        selectSourceState(playback.store.getState(), source.id).status === 'playing';
       playback.pausePlayback();
       seekToTouch(event);
     })
     .onUpdate(seekToTouch)
     .onEnd(() => {
       const { positionMs } = playback.store.getState();
-      if (wasPlaying && positionMs < source.durationMs) playback.playSource(source);
+      if (drag.wasPlaying && positionMs < source.durationMs) playback.playSource(source);
     });
 
   // In a sheet the pan takes vertical drags too, which would otherwise dismiss the sheet.
