@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
-# Installs the tools of scripts/check-native-syntax.sh on a Debian CI machine: ktlint from conda-forge and
-# the open-source Swift parser from Debian 13. Sourced by .ci/run; skips a tool that is already on PATH.
+# Installs the Swift and Kotlin tools on a Debian CI machine: ktlint and kotlinc from conda-forge, and
+# the open-source Swift frontend from Debian 13. Sourced by .ci/run; skips a tool that is already on PATH.
 
 # The body is a subshell, so that its options and variables do not leak into the sourcing script.
 install_native_checkers() (
@@ -16,10 +16,11 @@ install_native_checkers() (
     chmod +x "$wrapper_path"
   }
 
-  install_ktlint() {
-    local prefix=$tools_directory/ktlint
-    micromamba create --yes --quiet --prefix "$prefix" --channel conda-forge ktlint
-    write_wrapper ktlint env "CONDA_PREFIX=$prefix" "JAVA_HOME=$prefix/lib/jvm" "PATH=$prefix/bin:/usr/bin:/bin" "$prefix/bin/ktlint"
+  # Usage: install_conda_tool PACKAGE EXECUTABLE
+  install_conda_tool() {
+    local prefix=$tools_directory/$1
+    micromamba create --yes --quiet --prefix "$prefix" --channel conda-forge "$1"
+    write_wrapper "$2" env "CONDA_PREFIX=$prefix" "JAVA_HOME=$prefix/lib/jvm" "PATH=$prefix/bin:/usr/bin:/bin" "$prefix/bin/$2"
   }
 
   # Debian 12 has no swiftlang. A private apt state downloads Debian 13's with its libraries, which are
@@ -46,8 +47,11 @@ install_native_checkers() (
       "$(find "$root" -type f -name swift-frontend -print -quit)"
   }
 
-  command -v ktlint >/dev/null || install_ktlint
+  command -v ktlint >/dev/null || install_conda_tool ktlint ktlint
+  command -v kotlinc >/dev/null || install_conda_tool kotlin kotlinc
   command -v swift-frontend >/dev/null || install_swift_frontend
 )
 
 install_native_checkers
+# The watch codec tests run Swift, which needs the standard library of the unpacked frontend.
+export SWIFT_RESOURCE_DIRECTORY=${NATIVE_CHECKERS_DIRECTORY:-/opt/native-checkers}/swift/usr/libexec/swift/lib/swift
