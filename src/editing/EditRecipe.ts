@@ -49,6 +49,7 @@ export function getTrimRange(recipe: EditRecipe): TimeRange {
 }
 
 export function areRecipesEqual(left: EditRecipe, right: EditRecipe): boolean {
+  // A key list makes the serialization independent of the order of the properties.
   const serializeRecipe = (recipe: EditRecipe) =>
     JSON.stringify(recipe, [...Object.keys(left), 'startMs', 'endMs']);
   return serializeRecipe(left) === serializeRecipe(right);

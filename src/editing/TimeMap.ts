@@ -1,7 +1,7 @@
-import type { TimeRange } from '../media/RenderPlan';
-import { clampNumber } from '../utils/clampNumber';
 import { getTrimRange, type EditRecipe, type SourceClips } from './EditRecipe';
 import { getRangeLengthMs, getTotalLengthMs, subtractRanges } from './timeRanges';
+import type { TimeRange } from '../media/RenderPlan';
+import { clampNumber } from '../utils/clampNumber';
 
 /**
  * Relates source time, in which the whole source clips follow one another, to output time, which is

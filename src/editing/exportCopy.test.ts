@@ -1,11 +1,11 @@
+import { createDefaultRecipe, type EditRecipe } from './EditRecipe';
+import { exportCopy } from './exportCopy';
+import { getExportFailure } from './exportErrors';
 import { addDecodableClip } from '../../test/helpers/addDecodableClip';
 import type { TestClipOptions } from '../../test/helpers/addTestClip';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import type { Clip } from '../clips/Clip';
 import type { OperationOptions } from '../media/MediaEngine';
-import { createDefaultRecipe, type EditRecipe } from './EditRecipe';
-import { exportCopy } from './exportCopy';
-import { getExportFailure } from './exportErrors';
 
 const DURATION_MS = 4000;
 

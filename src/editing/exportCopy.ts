@@ -1,15 +1,3 @@
-import type { EntitlementRepository } from '../billing/loadEntitlement';
-import { getTierLimits } from '../billing/getTierLimits';
-import type { Clip } from '../clips/Clip';
-import { hasClip } from '../clips/clipRows';
-import type { RelatedWrite } from '../clips/ClipRepository';
-import type { ClipLibrary } from '../clips/startClipLibrary';
-import { i18next } from '../i18n/i18n';
-import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
-import type { SettingsRepository } from '../settings/loadSettings';
-import { AUDIO_BIT_RATES } from '../settings/Settings';
-import type { FileStore } from '../storage/FileStore';
-import { getTemporaryPath } from '../storage/paths';
 import { createRenderPlan, getOutputType } from './createRenderPlan';
 import type { EditRecipe, SourceClips } from './EditRecipe';
 import { EditorLockedError, InvalidRecipeError } from './exportErrors';
@@ -17,6 +5,18 @@ import { mapMarkers, mapTranscriptSegments } from './mapAnnotations';
 import { readAvailableClips } from './readAvailableClips';
 import { createTimeMap, type TimeMap } from './TimeMap';
 import { validateRecipe } from './validateRecipe';
+import { getTierLimits } from '../billing/getTierLimits';
+import type { EntitlementRepository } from '../billing/loadEntitlement';
+import type { Clip } from '../clips/Clip';
+import type { RelatedWrite } from '../clips/ClipRepository';
+import { hasClip } from '../clips/clipRows';
+import type { ClipLibrary } from '../clips/startClipLibrary';
+import { i18next } from '../i18n/i18n';
+import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
+import type { SettingsRepository } from '../settings/loadSettings';
+import { AUDIO_BIT_RATES } from '../settings/Settings';
+import type { FileStore } from '../storage/FileStore';
+import { getTemporaryPath } from '../storage/paths';
 
 type Dependencies = {
   services: { fileStore: FileStore; mediaEngine: MediaEngine; createId: () => string };

@@ -1,6 +1,6 @@
+import type { RecipeIssue } from './validateRecipe';
 import { MediaError } from '../media/MediaEngine';
 import { InsufficientStorageError } from '../storage/freeSpace';
-import type { RecipeIssue } from './validateRecipe';
 
 export class EditorLockedError extends Error {
   constructor() {

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { createDefaultRecipe } from './EditRecipe';
+import { mapMarkers, mapTranscriptSegments } from './mapAnnotations';
+import { createTimeMap } from './TimeMap';
 import {
   countKeptMilliseconds,
   createSourceClip,
@@ -7,9 +10,6 @@ import {
   PROPERTY_OPTIONS,
   validEditArbitrary,
 } from '../../test/fixtures/editArbitraries';
-import { createDefaultRecipe } from './EditRecipe';
-import { mapMarkers, mapTranscriptSegments } from './mapAnnotations';
-import { createTimeMap } from './TimeMap';
 
 describe('mapMarkers', () => {
   test('a marker follows its audio or is dropped with it, for any valid recipe', () => {

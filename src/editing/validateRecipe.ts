@@ -1,4 +1,3 @@
-import { i18next } from '../i18n/i18n';
 import {
   MAXIMUM_FADE_MS,
   MAXIMUM_OUTPUT_MS,
@@ -13,6 +12,7 @@ import {
 import type { EditTool } from './editTools';
 import { createTimeMap } from './TimeMap';
 import { getTotalLengthMs } from './timeRanges';
+import { i18next } from '../i18n/i18n';
 
 export type RecipeIssueCause =
   | 'trimOutsideClip'

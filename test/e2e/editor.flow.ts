@@ -52,6 +52,17 @@ test('a drag on the zoomed timeline pans it', async ({ page }) => {
   await expectTime(page, 'Playhead', '0 min 0 sec');
 });
 
+// Under Jest, Reanimated does not run the second pass of its mappers that this needs.
+test('the zoomed view follows the playhead', async ({ page }) => {
+  await getButton(page, 'Zoom in').click();
+  await getButton(page, 'Zoom in').click();
+
+  await getButton(page, 'Forward 10 seconds').click();
+  await getButton(page, 'Forward 10 seconds').click();
+
+  await expectTime(page, 'Visible part', /^0 min 12/);
+});
+
 test('a pinch zooms in', async ({ page }) => {
   await expect(getButton(page, 'Zoom out')).toBeDisabled();
   const session = await page.context().newCDPSession(page);

@@ -1,7 +1,7 @@
-import { createFakeAudio, createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
-import type { Clip } from '../../src/clips/Clip';
 import { addTestClip, type TestClipOptions } from './addTestClip';
 import type { TestRuntime } from './startTestRuntime';
+import { createFakeAudio, createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
+import type { Clip } from '../../src/clips/Clip';
 
 /** Adds a clip whose file the fake media engine can decode. */
 export function addDecodableClip(

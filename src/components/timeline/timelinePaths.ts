@@ -1,6 +1,3 @@
-import type { TimeRange } from '../../media/RenderPlan';
-import { clampNumber } from '../../utils/clampNumber';
-import { BAR_PITCH, createBarPath } from '../waveform/createBarPath';
 import { readBarPeaks, type PeakPyramid } from './PeakPyramid';
 import {
   convertTimeToClampedX,
@@ -10,6 +7,9 @@ import {
   isTimeVisible,
   type Viewport,
 } from './viewport';
+import type { TimeRange } from '../../media/RenderPlan';
+import { clampNumber } from '../../utils/clampNumber';
+import { BAR_PITCH, createBarPath } from '../waveform/createBarPath';
 
 export type WaveformLayout = {
   durationMs: number;

@@ -60,6 +60,9 @@ export class PreviewPlayer {
     this.pausePreview();
     this.retainWindows([]);
     this.content = content;
+    // The removal of a joined clip can leave the playhead beyond the end.
+    const sourceEndMs = content?.timeMap.clipRanges.at(-1)?.endMs ?? Infinity;
+    this.store.setState((state) => ({ positionMs: Math.min(state.positionMs, sourceEndMs) }));
     if (wasActive) this.playPreview();
   };
 

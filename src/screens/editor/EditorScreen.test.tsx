@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { expectCopyLength, renderEditor } from '../../../test/helpers/renderEditor';
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
+import { expectCopyLength, renderEditor } from '../../../test/helpers/renderEditor';
 import { dragTimeline, pressControl } from '../../../test/helpers/timelineHelpers';
 import { TEMPORARY_DIRECTORY } from '../../storage/paths';
 

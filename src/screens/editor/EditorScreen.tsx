@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { EditorSheet } from './EditorSheet';
 import { useClip } from '../../clips/clipQueries';
 import { Button } from '../../components/Button';
 import { ClosableSheet } from '../../components/ClosableSheet';
@@ -9,7 +10,6 @@ import { ICONS } from '../../components/icons';
 import { LoadingState } from '../../components/LoadingState';
 import { usePremiumGate } from '../../components/usePremiumGate';
 import { useRuntime } from '../../RuntimeContext';
-import { EditorSheet } from './EditorSheet';
 
 export function EditorScreen() {
   const { t } = useTranslation(['editor', 'common']);

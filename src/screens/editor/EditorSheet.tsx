@@ -3,6 +3,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { createEditorHandles } from './createEditorHandles';
+import { EditorTimeline } from './EditorTimeline';
+import { EditorTransport } from './EditorTransport';
+import { EditSummary } from './EditSummary';
+import { ExportOverlay } from './ExportOverlay';
+import { ToolPanel } from './panels/ToolPanel';
+import { ToolStrip } from './ToolStrip';
+import { useDiscardGuard } from './useDiscardGuard';
 import type { Clip } from '../../clips/Clip';
 import { Button } from '../../components/Button';
 import { closeScreen } from '../../components/closeScreen';
@@ -14,14 +22,6 @@ import { usePreviewPlayer } from '../../editing/preview/usePreviewPlayer';
 import { useCopyExport } from '../../editing/useCopyExport';
 import { useEditSession } from '../../editing/useEditSession';
 import type { RecipeIssue } from '../../editing/validateRecipe';
-import { createEditorHandles } from './createEditorHandles';
-import { EditorTimeline } from './EditorTimeline';
-import { EditorTransport } from './EditorTransport';
-import { EditSummary } from './EditSummary';
-import { ExportOverlay } from './ExportOverlay';
-import { ToolPanel } from './panels/ToolPanel';
-import { ToolStrip } from './ToolStrip';
-import { useDiscardGuard } from './useDiscardGuard';
 
 export function EditorSheet({ clip }: { clip: Clip }) {
   const { t } = useTranslation(['editor', 'common']);

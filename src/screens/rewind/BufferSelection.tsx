@@ -2,6 +2,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { formatClockTime } from './formatClockTime';
+import { RewindControls } from './RewindControls';
+import { getFinalRange, moveEdge } from './selectionRules';
+import { SelectionSummary } from './SelectionSummary';
 import { useTierLimits } from '../../billing/useTierLimits';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -24,10 +28,6 @@ import { formatClipLength } from '../../i18n/formatDuration';
 import type { BufferRangeSelector } from '../../recording/BufferRangeSelector';
 import { useRuntime } from '../../RuntimeContext';
 import { SCREEN_PADDING } from '../../theme/tokens';
-import { formatClockTime } from './formatClockTime';
-import { RewindControls } from './RewindControls';
-import { getFinalRange, moveEdge } from './selectionRules';
-import { SelectionSummary } from './SelectionSummary';
 
 /** The timeline opens this many times as long as the selection, so the handles are well apart. */
 const INITIAL_VISIBLE_FACTOR = 4;

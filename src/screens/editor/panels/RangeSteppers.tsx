@@ -89,6 +89,7 @@ function TimeStepper({ handles, edge, isInvalid }: Props & { edge: RangeEdge }) 
         icon={direction < 0 ? MINUS_ICON : ICONS.add}
         size={18}
         haptic="selection"
+        style={styles.stepButton}
         onPress={() => handles.onCommit(edge, snapTime(timeMs + direction * TIME_STEP_MS, limits))}
         onLongPress={() => setHeldDirection(direction)}
         onPressOut={() => {
@@ -137,6 +138,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.timelineSurface,
   },
   invalidStepper: { borderColor: colors.destructiveColor },
+  stepButton: { zIndex: 1 },
   // The overlap with the buttons' padding lets both steppers share a row on a 320-point screen.
   value: { flexGrow: 1, marginHorizontal: -8, alignItems: 'center', justifyContent: 'center' },
   time: { fontVariant: ['tabular-nums'] },

@@ -233,6 +233,16 @@ describe('join', () => {
     expect(screen.queryByText(/the copy will be audio only/)).toBeNull();
   });
 
+  test('removing the clip under the playhead moves the playhead to the end', async () => {
+    await renderJoin('Solo');
+    await tapTimeline(0.95);
+
+    await pressControl('Remove Solo');
+    await flushUpdates();
+
+    expectSliderText('Playhead', '0 min 10 sec');
+  });
+
   test('a deleted clip blocks the export until it is removed', async () => {
     const { runtime } = await renderJoin('Verse');
 
