@@ -26,6 +26,18 @@ test('dragging the trim and cut handles exports a shorter copy', async ({ page }
   expect(Math.abs((clips?.[0].durationMs ?? 0) - 25_000)).toBeLessThanOrEqual(400);
 });
 
+test('closing the copy returns to the clip that the Editor was opened from', async ({ page }) => {
+  await page.goto('/clip/sample-bridge');
+  await getButton(page, 'Edit').click();
+  await dragHandle(page, 'Trim start', 0.5);
+  await getButton(page, 'Export copy').click();
+  await expect(page).toHaveURL(/\/clip\/(?!sample-bridge)/);
+
+  await getButton(page, 'Close').click();
+
+  await expect(page).toHaveURL(/\/clip\/sample-bridge/);
+});
+
 test('one undo reverts a whole drag', async ({ page }) => {
   await dragHandle(page, 'Trim start', 0.5);
   await expectTime(page, 'Trim start', '0 min 30 sec');

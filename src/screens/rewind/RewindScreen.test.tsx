@@ -131,7 +131,7 @@ describe('saving', () => {
     const { runtime } = await saveOverFreeLimit();
 
     await pressControl(/^Unlock/);
-    await flushUpdates();
+    await pressControl('Close');
 
     await expectSavedSeconds(runtime, 0, 400);
   });
