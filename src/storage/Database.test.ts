@@ -21,7 +21,7 @@ test('rolls back a transaction that throws', async () => {
 
 test('hides uncommitted rows from a concurrent read', async () => {
   const database = await openNumberDatabase();
-  let concurrentRead;
+  let concurrentRead: Promise<unknown> = Promise.resolve();
 
   await database.runTransaction(['numbers'], async (transaction) => {
     await transaction.runStatement('INSERT INTO numbers VALUES (1)');
