@@ -71,11 +71,15 @@ test('video', async ({ page }) => {
   await captureScreen(page, 'editor-video', { hasSizeVariants: true });
 });
 
-test('validation and discarding', async ({ page }) => {
+test('validation', async ({ page }) => {
   await openEditedClip(page);
   await selectTool(page, 'Trim');
   await dragHandle(page, 'Trim end', -18 / 60);
-  await captureScreen(page, 'editor-invalid');
+  await captureScreen(page, 'editor-invalid', { hasSizeVariants: true });
+});
+
+test('discarding', async ({ page }) => {
+  await openEditedClip(page);
   await getButton(page, 'Cancel').click();
   await captureScreen(page, 'editor-discard');
 });

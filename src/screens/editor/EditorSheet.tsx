@@ -8,6 +8,7 @@ import { EditorTimeline } from './EditorTimeline';
 import { EditorTransport } from './EditorTransport';
 import { EditSummary } from './EditSummary';
 import { ExportOverlay } from './ExportOverlay';
+import { IssueBanner } from './IssueBanner';
 import { ToolPanel } from './panels/ToolPanel';
 import { ToolStrip } from './ToolStrip';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -91,9 +92,9 @@ export function EditorSheet({ clip }: { clip: Clip }) {
               handles={handles}
               cutIndex={cutIndex}
               onSelectCut={setCutIndex}
-              onShowIssue={showIssue}
             />
           </ScrollView>
+          <IssueBanner issues={issues} selectedTool={tool} onShowIssue={showIssue} />
           <ToolStrip
             tools={listAvailableTools(clip)}
             selectedTool={tool}

@@ -88,7 +88,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: 48,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',

@@ -91,20 +91,21 @@ export function BufferSelection({ selector }: { selector: BufferRangeSelector })
           initialVisibleRange={getFinalRange(durationMs, initialLengthMs * INITIAL_VISIBLE_FACTOR)}
           describeTime={formatTime}
         />
-        <RewindControls
-          preview={preview}
-          markersMs={markersMs}
-          formatTime={formatTime}
-          onSetEdge={setEdge}
-        />
-      </ScrollView>
-      <View style={styles.footer}>
         {isOverLimit && (
           <Banner
             tone="warning"
+            style={styles.banner}
             message={t('overLimit', { length: formatClipLength(maximumClipSec) })}
           />
         )}
+      </ScrollView>
+      <RewindControls
+        preview={preview}
+        markersMs={markersMs}
+        formatTime={formatTime}
+        onSetEdge={setEdge}
+      />
+      <View style={styles.footer}>
         <Button
           label={t('save')}
           aria-label={isOverLimit ? t('common:premiumLabel', { label: t('save') }) : t('save')}
@@ -129,5 +130,6 @@ function readTimelineData(selector: BufferRangeSelector) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12, gap: 8 },
+  banner: { marginHorizontal: SCREEN_PADDING, marginBottom: 4 },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12 },
 });

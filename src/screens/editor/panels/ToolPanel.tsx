@@ -6,12 +6,10 @@ import { FadePanel, SpeedPanel, SwitchPanel, VolumePanel } from './effectPanels'
 import { JoinPanel } from './JoinPanel';
 import { PanelHint } from './PanelHint';
 import { RangeSteppers } from './RangeSteppers';
-import { Banner } from '../../../components/Banner';
 import type { HandlePair } from '../../../components/timeline/HandlePair';
 import type { EditTool } from '../../../editing/editTools';
 import type { PreviewPlayer } from '../../../editing/preview/PreviewPlayer';
 import type { EditSession } from '../../../editing/useEditSession';
-import { getIssueMessage, type RecipeIssue } from '../../../editing/validateRecipe';
 import { SCREEN_PADDING } from '../../../theme/tokens';
 
 type Props = {
@@ -21,23 +19,20 @@ type Props = {
   handles: HandlePair | null;
   cutIndex: number;
   onSelectCut: (cutIndex: number) => void;
-  onShowIssue: (issue: RecipeIssue) => void;
 };
 
-/** The controls of the selected tool, with the validation message below them. */
-export function ToolPanel({ tool, onShowIssue, ...panelProps }: Props) {
+export function ToolPanel({ tool, ...panelProps }: Props) {
   const { t } = useTranslation('editor');
   const { session, handles } = panelProps;
-  const toolIssue = session.issues.find((candidate) => candidate.tool === tool);
-  const issue = toolIssue ?? session.issues.at(0);
+  const isInvalid = session.issues.some((issue) => issue.tool === tool);
 
   function renderControls() {
     switch (tool) {
       case 'trim':
         return (
           <>
-            {handles && <RangeSteppers handles={handles} isInvalid={toolIssue !== undefined} />}
-            {!issue && <PanelHint text={t('trim.hint')} />}
+            {handles && <RangeSteppers handles={handles} isInvalid={isInvalid} />}
+            {session.issues.length === 0 && <PanelHint text={t('trim.hint')} />}
           </>
         );
       case 'cut':
@@ -57,27 +52,20 @@ export function ToolPanel({ tool, onShowIssue, ...panelProps }: Props) {
   }
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, session.issues.length === 0 && styles.fullHeightPanel]}>
       {renderControls()}
-      {issue && (
-        <Banner
-          tone="error"
-          message={getIssueMessage(issue)}
-          actions={toolIssue ? [] : [{ label: t('showIssue'), onPress: () => onShowIssue(issue) }]}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The minimum height keeps the timeline still when the tool changes.
   panel: {
-    minHeight: 116,
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: 2,
     paddingBottom: 10,
     justifyContent: 'center',
     gap: 8,
   },
+  // Keeps the timeline still when the tool changes. A validation message takes the spare height.
+  fullHeightPanel: { minHeight: 116 },
 });
