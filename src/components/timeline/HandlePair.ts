@@ -23,7 +23,7 @@ export type DragTarget = RangeEdge | 'playhead' | 'viewport';
 
 export const RANGE_EDGES = ['startMs', 'endMs'] as const;
 export const HANDLE_WIDTH = 16;
-export const HANDLE_TARGET_WIDTH = 72;
+const HANDLE_TARGET_WIDTH = 72;
 export const TIME_STEP_MS = 100;
 const PLAYHEAD_TARGET_WIDTH = 44;
 
