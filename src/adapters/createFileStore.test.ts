@@ -59,3 +59,7 @@ test('lists a missing directory as empty', () => {
 test('percent-encodes reserved characters in a URI', () => {
   expect(fileStore.getUri('root/100% #2?.m4a')).toMatch(/\/root\/100%25%20%232%3F\.m4a$/);
 });
+
+test('percent-encodes square brackets in a URI', () => {
+  expect(fileStore.getUri('root/Take [2].m4a')).toMatch(/\/root\/Take%20%5B2%5D\.m4a$/);
+});

@@ -2,12 +2,17 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../storage/FileStore';
 
+/** `Paths.join` leaves `[`, `]` and `|` unencoded, and Android's URI parser rejects them. */
+function createUri(path: string): string {
+  return Paths.join(Paths.document, path).replace(/[[\]|]/g, encodeURIComponent);
+}
+
 function getFile(path: string): File {
-  return new File(Paths.document, path);
+  return new File(createUri(path));
 }
 
 function getDirectory(path: string): Directory {
-  return new Directory(Paths.document, path);
+  return new Directory(createUri(path));
 }
 
 function createDirectory(directory: Directory): void {
