@@ -2,8 +2,10 @@ import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createPermissionService } from './createPermissionService';
 
+const mockMicrophoneResponse = { status: 'denied', canAskAgain: false };
+
 jest.mock('expo-audio', () => ({
-  getRecordingPermissionsAsync: async () => ({ status: 'undetermined' }),
+  getRecordingPermissionsAsync: async () => mockMicrophoneResponse,
   requestRecordingPermissionsAsync: async () => ({ status: 'denied' }),
 }));
 jest.mock('expo-camera', () => ({
@@ -23,6 +25,25 @@ afterEach(() => jest.restoreAllMocks());
 
 test('returns the answer to the microphone prompt', async () => {
   expect(await createPermissionService().requestPermission('microphone')).toBe('denied');
+});
+
+test('reports a denial as undetermined while the system would prompt again', async () => {
+  jest.replaceProperty(mockMicrophoneResponse, 'canAskAgain', true);
+
+  expect(await createPermissionService().getStatus('microphone')).toBe('undetermined');
+});
+
+test('reports a denial when the system no longer prompts', async () => {
+  expect(await createPermissionService().getStatus('microphone')).toBe('denied');
+});
+
+test('keeps reporting a denied microphone permission after the prompt', async () => {
+  jest.replaceProperty(mockMicrophoneResponse, 'canAskAgain', true);
+  const service = createPermissionService();
+
+  await service.requestPermission('microphone');
+
+  expect(await service.getStatus('microphone')).toBe('denied');
 });
 
 test('reads the camera permission', async () => {

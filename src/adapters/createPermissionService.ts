@@ -1,3 +1,4 @@
+import type { PermissionResponse } from 'expo';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
@@ -22,6 +23,24 @@ const NOT_REQUIRED: SystemPermission = {
   requestPermission: async () => 'granted',
 };
 
+function createExpoPermission(
+  getResponse: () => Promise<PermissionResponse>,
+  requestResponse: () => Promise<PermissionResponse>,
+): SystemPermission {
+  let wasRequested = false;
+  return {
+    getStatus: async () => {
+      const { status, canAskAgain } = await getResponse();
+      // Android reports an expired "Only this time" grant as denied, although it prompts again.
+      return status === 'denied' && canAskAgain && !wasRequested ? 'undetermined' : status;
+    },
+    requestPermission: async () => {
+      wasRequested = true;
+      return (await requestResponse()).status;
+    },
+  };
+}
+
 /** Android 13 and later hide the recording notification without this permission. */
 function createNotificationPermission(): SystemPermission {
   if (Platform.OS !== 'android' || Platform.Version < 33) return NOT_REQUIRED;
@@ -44,14 +63,14 @@ function createNotificationPermission(): SystemPermission {
 
 export function createPermissionService(): PermissionService {
   const permissions: Record<PermissionName, SystemPermission> = {
-    microphone: {
-      getStatus: async () => (await getRecordingPermissionsAsync()).status,
-      requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
-    },
-    camera: {
-      getStatus: async () => (await Camera.getCameraPermissionsAsync()).status,
-      requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
-    },
+    microphone: createExpoPermission(
+      getRecordingPermissionsAsync,
+      requestRecordingPermissionsAsync,
+    ),
+    camera: createExpoPermission(
+      Camera.getCameraPermissionsAsync,
+      Camera.requestCameraPermissionsAsync,
+    ),
     speech: { getStatus: getSpeechPermissionStatus, requestPermission: requestSpeechPermission },
     notifications: createNotificationPermission(),
   };
