@@ -16,8 +16,11 @@ const flagStore: FlagStore = {
 
 /** The adapters that both entry points use. */
 export function createCommonServices() {
+  let connection: SqlConnection | undefined;
   return {
-    openSqlConnection: (): Promise<SqlConnection> => openDatabaseAsync(DATABASE_NAME),
+    // A retry after a failed start reuses the connection. On Android, a second one would share the
+    // first one's native handle, which closes when the first is garbage-collected.
+    openSqlConnection: async () => (connection ??= await openDatabaseAsync(DATABASE_NAME)),
     flagStore,
     createId: randomUUID,
     deviceLanguage: getLocales()[0].languageTag,
