@@ -1,6 +1,9 @@
 import { IOSConfig } from 'expo/config-plugins';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { prebuildProject, type PrebuiltProject } from './helpers/prebuildProject';
+import { runExpo } from './helpers/runExpo';
 
 const INFO_PLIST_PATH = 'ios/Aftertake/Info.plist';
 
@@ -21,6 +24,14 @@ function listTargets() {
   }));
 }
 
+/** Returns the podspecs of the libraries that are not Expo modules. */
+function listLibraryPodspecPaths(): string[] {
+  const configArguments = ['react-native-config', '--json', '--platform', 'ios'];
+  const config: { dependencies: Record<string, { platforms: { ios: { podspecPath: string } } }> } =
+    JSON.parse(runExpo('expo-modules-autolinking', configArguments, project.projectRoot));
+  return Object.values(config.dependencies).map(({ platforms }) => platforms.ios.podspecPath);
+}
+
 beforeAll(() => {
   project = prebuildProject('ios');
 });
@@ -32,6 +43,15 @@ test('autolinks every local module', () => {
 
   expect(project.localModuleNames).toContain('audio-session');
   expect(packageNames).toEqual(expect.arrayContaining(project.localModuleNames));
+});
+
+test('no library pod has the name of a system framework that it links', () => {
+  const conflictingPaths = listLibraryPodspecPaths().filter((podspecPath) => {
+    const podName = path.basename(podspecPath, '.podspec');
+    return new RegExp(`frameworks.*["']${podName}["']`).test(readFileSync(podspecPath, 'utf8'));
+  });
+
+  expect(conflictingPaths).toEqual([]);
 });
 
 test('has the expected targets', () => {
