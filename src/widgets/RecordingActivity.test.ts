@@ -72,6 +72,12 @@ test.each([
   expect(banner).not.toContain('Recording');
 });
 
+test.each(['banner', 'expandedBottom'])('a stale %s keeps its buttons', (presentation) => {
+  const json = renderLayout({ status: STATUS }, { isStale: true })[presentation];
+
+  expect(json.match(/"target":"\w+"/g)).toEqual(['"target":"save"', '"target":"stop"']);
+});
+
 test.each([
   { path: 'WidgetsModule.swift', declaration: '"onExpoWidgetsUserInteraction"' },
   { path: 'Widgets/WidgetLiveActivity.swift', declaration: 'struct LiveActivityAttributes:' },

@@ -51,6 +51,52 @@ function RecordingActivity(
   } as const;
   const bannerModifiers = [padding({ all: 16 }), activityBackgroundTint(colors.surface)];
 
+  const renderLine = (
+    text: string,
+    size: number,
+    weight: 'regular' | 'semibold',
+    color: string,
+  ) => (
+    <Text
+      modifiers={[
+        font({ size, weight }),
+        foregroundStyle(color),
+        lineLimit(1),
+        minimumScaleFactor(0.7),
+      ]}
+    >
+      {text}
+    </Text>
+  );
+
+  const renderButton = ({ command, label }: IndicatorStatus['buttons'][number]) => {
+    const isPrimary = command === 'save';
+    return (
+      <Button
+        key={command}
+        target={command}
+        modifiers={[buttonStyle('plain'), accessibilityLabel(label)]}
+      >
+        <HStack
+          spacing={6}
+          modifiers={[
+            frame({ minWidth: 56, maxWidth: isPrimary ? 600 : 56, minHeight: 44, maxHeight: 44 }),
+            background(isPrimary ? colors.primaryFill : colors.controlFill),
+            clipShape('capsule'),
+          ]}
+        >
+          <Image systemName={symbols[command]} color={colors.label} size={16} />
+          {isPrimary ? renderLine(label, 16, 'semibold', colors.label) : null}
+        </HStack>
+      </Button>
+    );
+  };
+
+  const buttons = status?.buttons ?? [];
+  const buttonRow =
+    buttons.length > 0 ? <HStack spacing={8}>{buttons.map(renderButton)}</HStack> : null;
+
+  // iOS can drop background updates while recording continues, so a stale status keeps its buttons.
   if (!status || isStale) {
     const icon = <Image systemName="mic.slash.fill" color={colors.secondaryLabel} size={16} />;
     const message = (
@@ -60,19 +106,23 @@ function RecordingActivity(
     );
     return {
       banner: (
-        <HStack spacing={12} modifiers={bannerModifiers}>
-          {icon}
-          {message}
-          <Spacer />
-        </HStack>
+        <VStack spacing={12} modifiers={bannerModifiers}>
+          <HStack spacing={12}>
+            {icon}
+            {message}
+            <Spacer />
+          </HStack>
+          {buttonRow}
+        </VStack>
       ),
       compactLeading: icon,
       minimal: icon,
-      expandedBottom: message,
+      expandedCenter: message,
+      expandedBottom: buttonRow,
     };
   }
 
-  const { title, detail, isRecording, timerStartMs, elapsedText, buttons } = status;
+  const { title, detail, isRecording, timerStartMs, elapsedText } = status;
   const stateColor = isRecording ? colors.recording : colors.paused;
 
   const renderIcon = (size: number) => (
@@ -101,55 +151,12 @@ function RecordingActivity(
     return <Text timerInterval={interval} countsDown={false} modifiers={modifiers} />;
   };
 
-  const renderLine = (
-    text: string,
-    size: number,
-    weight: 'regular' | 'semibold',
-    color: string,
-  ) => (
-    <Text
-      modifiers={[
-        font({ size, weight }),
-        foregroundStyle(color),
-        lineLimit(1),
-        minimumScaleFactor(0.7),
-      ]}
-    >
-      {text}
-    </Text>
-  );
-
   const texts = (
     <VStack alignment="leading" spacing={2}>
       {renderLine(title, 16, 'semibold', colors.label)}
       {renderLine(detail, 13, 'regular', colors.secondaryLabel)}
     </VStack>
   );
-
-  const renderButton = ({ command, label }: IndicatorStatus['buttons'][number]) => {
-    const isPrimary = command === 'save';
-    return (
-      <Button
-        key={command}
-        target={command}
-        modifiers={[buttonStyle('plain'), accessibilityLabel(label)]}
-      >
-        <HStack
-          spacing={6}
-          modifiers={[
-            frame({ minWidth: 56, maxWidth: isPrimary ? 600 : 56, minHeight: 44, maxHeight: 44 }),
-            background(isPrimary ? colors.primaryFill : colors.controlFill),
-            clipShape('capsule'),
-          ]}
-        >
-          <Image systemName={symbols[command]} color={colors.label} size={16} />
-          {isPrimary ? renderLine(label, 16, 'semibold', colors.label) : null}
-        </HStack>
-      </Button>
-    );
-  };
-
-  const buttonRow = <HStack spacing={8}>{buttons.map(renderButton)}</HStack>;
 
   return {
     banner: (
