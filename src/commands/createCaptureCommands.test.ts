@@ -6,7 +6,7 @@ import {
   listBufferPaths,
   startIdleRuntime,
   startRecordingRuntime,
-} from '../../test/fakes/recording/recordingHelpers';
+} from '../../test/helpers/recordingHelpers';
 import { createTestServices } from '../../test/helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import type { PermissionName } from '../permissions/PermissionService';

@@ -9,7 +9,7 @@ import {
   relaunchRuntime,
   startIdleRuntime,
   startRecordingRuntime,
-} from '../../test/fakes/recording/recordingHelpers';
+} from '../../test/helpers/recordingHelpers';
 import { formatDateTime } from '../i18n/formatDate';
 
 afterEach(() => jest.useRealTimers());

@@ -1,8 +1,7 @@
 import { createDefaultRecipe, type EditRecipe } from './EditRecipe';
 import { exportCopy } from './exportCopy';
 import { getExportFailure } from './exportErrors';
-import { addDecodableClip } from '../../test/helpers/addDecodableClip';
-import type { TestClipOptions } from '../../test/helpers/addTestClip';
+import { addTestClip, type TestClipOptions } from '../../test/helpers/addTestClip';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import type { Clip } from '../clips/Clip';
 import type { OperationOptions } from '../media/MediaEngine';
@@ -16,7 +15,7 @@ beforeEach(async () => {
 });
 
 function addClip(options: TestClipOptions = {}): Promise<Clip> {
-  return addDecodableClip(runtime, { durationMs: DURATION_MS, ...options });
+  return addTestClip(runtime, { durationMs: DURATION_MS, ...options });
 }
 
 function exportChanges(clip: Clip, changes: Partial<EditRecipe> = {}, options?: OperationOptions) {

@@ -6,7 +6,7 @@ import {
   LOW_SAMPLE_RATE,
   startIdleRuntime,
   startRecordingRuntime,
-} from '../../test/fakes/recording/recordingHelpers';
+} from '../../test/helpers/recordingHelpers';
 import type { TestRuntime } from '../../test/helpers/startTestRuntime';
 
 function openSelector(runtime: TestRuntime) {

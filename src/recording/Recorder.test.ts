@@ -9,7 +9,7 @@ import {
   relaunchRuntime,
   startIdleRuntime,
   startRecordingRuntime,
-} from '../../test/fakes/recording/recordingHelpers';
+} from '../../test/helpers/recordingHelpers';
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,4 +1,4 @@
-import { flushPromises, startRecordingRuntime } from '../../test/fakes/recording/recordingHelpers';
+import { flushPromises, startRecordingRuntime } from '../../test/helpers/recordingHelpers';
 
 const MINUTE_MS = 60_000;
 

@@ -6,7 +6,7 @@ import {
   listBufferPaths,
   relaunchRuntime,
   startIdleRuntime,
-} from '../../test/fakes/recording/recordingHelpers';
+} from '../../test/helpers/recordingHelpers';
 
 const SEED = 20_270_104;
 

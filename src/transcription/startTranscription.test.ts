@@ -2,6 +2,7 @@ import { FAKE_SEGMENTS } from '../../test/fakes/transcription/FakeTranscriber';
 import { addTestClip, type TestClipOptions } from '../../test/helpers/addTestClip';
 import { createTestServices } from '../../test/helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
+import { relaunchRuntime } from '../../test/helpers/recordingHelpers';
 
 const OLD_SEGMENTS = [{ startMs: 0, endMs: 900, text: 'Old text', language: 'en-US' }];
 
@@ -18,10 +19,6 @@ async function startHeldJob({ services, transcription }: TestRuntime, clipId: st
   const heldJob = services.transcriber.holdNextJob();
   const status = transcription.transcribeClip(clipId);
   return { ...(await heldJob), status };
-}
-
-async function relaunchRuntime(runtime: TestRuntime) {
-  return startTestRuntime({ services: await createTestServices(runtime.services.storage) });
 }
 
 let runtime: TestRuntime;

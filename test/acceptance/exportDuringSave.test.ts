@@ -1,13 +1,13 @@
 import { createDefaultRecipe } from '../../src/editing/EditRecipe';
 import { exportCopy } from '../../src/editing/exportCopy';
-import { startRecordingRuntime } from '../fakes/recording/recordingHelpers';
-import { addDecodableClip } from '../helpers/addDecodableClip';
+import { startRecordingRuntime } from '../helpers/recordingHelpers';
+import { addTestClip } from '../helpers/addTestClip';
 
 async function startExportWhileRecording(
   pausedStage: 'decodeAudio' | 'processAudio' | 'composeVideo' | 'computePeaks',
 ) {
   const runtime = await startRecordingRuntime(30);
-  const original = await addDecodableClip(runtime, { type: 'video', durationMs: 2000 });
+  const original = await addTestClip(runtime, { type: 'video', durationMs: 2000 });
   const pause = runtime.services.mediaEngine.pauseStage(pausedStage);
   const recipe = { ...createDefaultRecipe(original.durationMs), volume: 2 };
   const pendingCopy = exportCopy(runtime, original.id, recipe);

@@ -3,14 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeAudio } from '../../dev/fakes/media/fakeMediaFiles';
 import { CLIP_TABLES } from '../../src/clips/clipRows';
 import { createSegments } from '../helpers/createSegments';
-import {
-  getClipRow,
-  listClipTitles,
-  pressButton,
-  renderLibrary,
-  searchClips,
-} from '../helpers/libraryScreen';
+import { getClipRow, listClipTitles, renderLibrary, searchClips } from '../helpers/libraryScreen';
 import { flushUpdates } from '../helpers/renderApp';
+import { pressButton } from '../helpers/userActions';
 
 test('acceptance 6: searching for BUDGET lists the clip whose transcript contains budget', async () => {
   await renderLibrary([

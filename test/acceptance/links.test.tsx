@@ -1,8 +1,4 @@
-import {
-  getSession,
-  startIdleRuntime,
-  startRecordingRuntime,
-} from '../fakes/recording/recordingHelpers';
+import { getSession, startIdleRuntime, startRecordingRuntime } from '../helpers/recordingHelpers';
 import { flushUpdates, renderApp } from '../helpers/renderApp';
 
 const ROUTES = ['/', '/rewind', '/settings/shortcuts'];

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { listBufferPaths, LOW_SAMPLE_RATE } from '../fakes/recording/recordingHelpers';
+import { listBufferPaths, LOW_SAMPLE_RATE } from '../helpers/recordingHelpers';
 import { enterCustomLength, pressControl, startRecordingFor } from '../helpers/userActions';
 import { flushUpdates, renderApp } from '../helpers/renderApp';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getSession, startRecordingRuntime } from '../fakes/recording/recordingHelpers';
+import { getSession, startRecordingRuntime } from '../helpers/recordingHelpers';
 import fixtures from '../fixtures/watchMessages.json';
 import { flushUpdates, renderApp } from '../helpers/renderApp';
 

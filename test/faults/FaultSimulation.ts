@@ -8,7 +8,7 @@ import { exportCopy } from '../../src/editing/exportCopy';
 import { readBufferMetadata } from '../../src/recording/buffer/bufferRepository';
 import { BUFFER_DIRECTORY, CLIPS_DIRECTORY, TEMPORARY_DIRECTORY } from '../../src/storage/paths';
 import { getCountingSample } from '../fakes/recording/createFakeMicrophone';
-import { flushPromises, getSession } from '../fakes/recording/recordingHelpers';
+import { flushPromises, getSession } from '../helpers/recordingHelpers';
 import { createTestServices, type TestStorage } from '../helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../helpers/startTestRuntime';
 

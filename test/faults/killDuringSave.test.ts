@@ -5,7 +5,7 @@ import {
   flushPromises,
   getSession,
   LOW_SAMPLE_RATE,
-} from '../fakes/recording/recordingHelpers';
+} from '../helpers/recordingHelpers';
 import { createTestServices, createTestStorage } from '../helpers/createTestServices';
 import { startTestRuntime } from '../helpers/startTestRuntime';
 

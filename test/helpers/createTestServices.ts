@@ -10,13 +10,13 @@ import { createFakeWatchTransport } from '../../dev/fakes/watch/FakeWatchTranspo
 import type { Services } from '../../src/services';
 import type { SqlConnection } from '../../src/storage/Database';
 import { createTestAssistantServices } from '../fakes/assistant/createTestAssistantServices';
-import { createTestCameraServices } from '../fakes/camera/createTestCameraServices';
 import { createTestClipServices } from '../fakes/clips/createTestClipServices';
-import { createTestCommandServices } from '../fakes/commands/createTestCommandServices';
 import { createTestPlaybackServices } from '../fakes/playback/createTestPlaybackServices';
 import { createFakeMicrophone } from '../fakes/recording/createFakeMicrophone';
 import { openSqlJsConnection } from '../fakes/SqlJsConnection';
 import { createTestTranscriptionServices } from '../fakes/transcription/createTestTranscriptionServices';
+import { createDevCameraServices } from '../../dev/fakes/camera/createDevCameraServices';
+import { createDevCommandServices } from '../../dev/fakes/commands/createDevCommandServices';
 
 /** What survives a relaunch. */
 export type TestStorage = {
@@ -58,12 +58,12 @@ export async function createTestServices(existingStorage?: TestStorage) {
     microphone: createFakeMicrophone(),
     audioSession: createFakeAudioSession(),
     watchTransport: createFakeWatchTransport(),
-    ...createTestCameraServices(fileStore),
+    ...createDevCameraServices(fileStore),
     ...createTestClipServices(fileStore),
     ...createTestPlaybackServices(fileStore),
     ...createTestTranscriptionServices(fileStore),
     ...createTestAssistantServices(fileStore),
-    ...createTestCommandServices(fileStore),
+    ...createDevCommandServices(fileStore),
   } satisfies Services;
   return { ...services, storage };
 }

@@ -30,16 +30,6 @@ export function listClipTitles(): string[] {
   return rows.map((row) => String(row.props.accessibilityLabel).split(', ')[0]).sort();
 }
 
-export async function pressElement(element: ReturnType<typeof getClipRow>): Promise<void> {
-  fireEvent.press(element);
-  await flushUpdates();
-  await flushUpdates();
-}
-
-export function pressButton(name: string): Promise<void> {
-  return pressElement(screen.getByRole('button', { name }));
-}
-
 export async function searchClips(query: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Search clips'), query);
   await flushUpdates();

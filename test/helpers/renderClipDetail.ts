@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { addTestClip, type TestClipOptions } from './addTestClip';
 import { flushUpdates, renderApp } from './renderApp';
 import { startTestRuntime, type TestRuntime } from './startTestRuntime';
@@ -23,9 +21,4 @@ export async function renderClipDetail(options: Options = {}) {
   const app = await renderApp({ runtime, url: `/clip/${clip.id}${options.query ?? ''}` });
   await flushUpdates();
   return { ...app, clip, readClip: () => runtime.clips.getClip(clip.id) };
-}
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
 }

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addDecodableClip } from './addDecodableClip';
-import type { TestClipOptions } from './addTestClip';
+import { addTestClip, type TestClipOptions } from './addTestClip';
 import { renderApp } from './renderApp';
 import { startTestRuntime } from './startTestRuntime';
 import { layOutTimeline } from './timelineHelpers';
@@ -19,9 +18,9 @@ export async function renderEditor(options: Options = {}) {
   const { type = 'audio', isPremium = true, isFileMissing = false, otherClips = [] } = options;
   jest.useRealTimers();
   const runtime = await startTestRuntime({ isPremium });
-  const clip = await addDecodableClip(runtime, { type, durationMs: 10_000 });
+  const clip = await addTestClip(runtime, { type, durationMs: 10_000 });
   if (isFileMissing) runtime.services.fileStore.deletePath(clip.filePath);
-  for (const otherClip of otherClips) await addDecodableClip(runtime, otherClip);
+  for (const otherClip of otherClips) await addTestClip(runtime, otherClip);
   const app = await renderApp({ runtime, url: `/editor/${clip.id}` });
   if (screen.queryByTestId('timeline')) await layOutTimeline();
   return { ...app, clip };

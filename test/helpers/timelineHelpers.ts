@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { flushUpdates } from './renderApp';
 import { TIMELINE_INSET } from '../../src/components/timeline/viewport';
+import { pressButton } from './userActions';
 
 const TRACK_WIDTH = 600;
 
@@ -42,11 +43,6 @@ export async function tapTimeline(fraction: number): Promise<void> {
   await flushUpdates();
 }
 
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
 /** Adjusts as a screen reader does. A negative `stepCount` decrements. */
 export async function adjustSlider(name: string, stepCount: number): Promise<void> {
   const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };
@@ -62,7 +58,7 @@ export function getSlider(name: string) {
 
 /** Types `text` into the stepper of the handle `label`. */
 export async function typeStepperTime(label: string, text: string): Promise<void> {
-  await pressControl(new RegExp(`^${label},`));
+  await pressButton(new RegExp(`^${label},`));
   fireEvent.changeText(screen.getByLabelText('Time'), text);
-  await pressControl('Set');
+  await pressButton('Set');
 }

@@ -2,10 +2,19 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { TestServices } from './createTestServices';
 import { flushUpdates } from './renderApp';
+import type { Role } from 'react-native';
 
-export async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
-  await userEvent.press(screen.getByRole(role, { name }));
+export async function pressElement(element: ReturnType<typeof screen.getByRole>): Promise<void> {
+  await userEvent.press(element);
   await flushUpdates();
+}
+
+export function pressControl(role: Role, name: string | RegExp): Promise<void> {
+  return pressElement(screen.getByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
 }
 
 /** Emits microphone samples, and lets the camera start its next segment every few seconds. */

@@ -1,10 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 import { createCommandServices } from './createCommandServices';
-import {
-  flushPromises,
-  startRecordingRuntime,
-} from '../../../test/fakes/recording/recordingHelpers';
+import { flushPromises, startRecordingRuntime } from '../../../test/helpers/recordingHelpers';
 
 const mockNativeModule = Object.assign(new EventEmitter(), { sendReply: jest.fn() });
 

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { createLockScreen } from './createLockScreen.ios';
 import { LiveActivityFactoryDouble } from '../../../test/fakes/commands/LiveActivityFactoryDouble';
-import { flushPromises } from '../../../test/fakes/recording/recordingHelpers';
+import { flushPromises } from '../../../test/helpers/recordingHelpers';
 import type { IndicatorStatus } from '../../commands/remote/RecordingIndicator';
 import { parseRemoteRequest } from '../../commands/remote/RemoteRequest';
 

@@ -6,7 +6,7 @@ import {
   relaunchRuntime,
   startIdleRuntime,
   startRecordingRuntime,
-} from '../../../test/fakes/recording/recordingHelpers';
+} from '../../../test/helpers/recordingHelpers';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
 
 const TRIGGERS: RemoteTrigger[] = ['voice', 'shortcut', 'lockScreen', 'watch'];

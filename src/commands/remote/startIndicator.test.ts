@@ -3,7 +3,7 @@ import {
   relaunchRuntime,
   startIdleRuntime,
   startRecordingRuntime,
-} from '../../../test/fakes/recording/recordingHelpers';
+} from '../../../test/helpers/recordingHelpers';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
 
 function getStatus(runtime: TestRuntime) {

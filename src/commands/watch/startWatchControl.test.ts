@@ -3,7 +3,7 @@ import {
   getSession,
   startIdleRuntime,
   startRecordingRuntime,
-} from '../../../test/fakes/recording/recordingHelpers';
+} from '../../../test/helpers/recordingHelpers';
 
 function createSaveRequest(sentAt = Date.now()) {
   return { command: 'saveClip', requestId: 'request-1', sentAt };

@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  getClipRow,
-  pressButton,
-  pressElement,
-  renderLibrary,
-} from '../../../test/helpers/libraryScreen';
+import { getClipRow, renderLibrary } from '../../../test/helpers/libraryScreen';
+import { pressButton, pressElement } from '../../../test/helpers/userActions';
 
 /** Opens the picker for two clips, of which the first has the tag Band. */
 async function openTagPicker() {

@@ -8,10 +8,10 @@ import {
   adjustSlider,
   dragTimeline,
   getSlider,
-  pressControl,
   tapTimeline,
   typeStepperTime,
 } from '../../../test/helpers/timelineHelpers';
+import { pressButton } from '../../../test/helpers/userActions';
 
 function expectSeconds(sliderName: string, expectedSeconds: number): void {
   expect(getSlider(sliderName)).toHaveAccessibilityValue({ text: `0 min ${expectedSeconds} sec` });
@@ -32,7 +32,7 @@ test('a drag scrubs while the whole timeline is visible', async () => {
 });
 
 test('a drag pans while it is zoomed', async () => {
-  await pressControl('Zoom in');
+  await pressButton('Zoom in');
 
   await dragTimeline(0.8, 0.4);
 
@@ -61,7 +61,7 @@ test('a screen reader moves the playhead', async () => {
 });
 
 test('a screen reader scrolls by half a view', async () => {
-  await pressControl('Zoom in');
+  await pressButton('Zoom in');
 
   await adjustSlider('Visible part', 1);
 
@@ -69,7 +69,7 @@ test('a screen reader scrolls by half a view', async () => {
 });
 
 test('the view follows a handle that was typed out of the visible part', async () => {
-  await pressControl('Zoom in');
+  await pressButton('Zoom in');
 
   await typeStepperTime('Trim start', '7');
   await flushUpdates();

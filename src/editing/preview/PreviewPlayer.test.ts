@@ -1,7 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { decodeWav } from '../../../dev/fakes/media/fakeMediaFiles';
-import { addDecodableClip } from '../../../test/helpers/addDecodableClip';
 import { startTestRuntime } from '../../../test/helpers/startTestRuntime';
 import { TEMPORARY_DIRECTORY } from '../../storage/paths';
 import { createAudioPlan } from '../createRenderPlan';
@@ -10,12 +9,13 @@ import { exportCopy } from '../exportCopy';
 import { createTimeMap } from '../TimeMap';
 import { PreviewPlayer, type PreviewState } from './PreviewPlayer';
 import { PREVIEW_WINDOW_MS } from './previewWindows';
+import { addTestClip } from '../../../test/helpers/addTestClip';
 
 const LONG_CLIP_MS = 3 * PREVIEW_WINDOW_MS;
 
 async function createPreview(durationMs: number, changes: Partial<EditRecipe> = {}) {
   const runtime = await startTestRuntime({ isPremium: true });
-  const clip = await addDecodableClip(runtime, { durationMs });
+  const clip = await addTestClip(runtime, { durationMs });
   const recipe = { ...createDefaultRecipe(durationMs), ...changes };
   const preview = new PreviewPlayer(runtime);
   const setRecipe = (newRecipe: EditRecipe) =>

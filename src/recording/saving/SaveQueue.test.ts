@@ -7,7 +7,7 @@ import {
   listBufferPaths,
   relaunchRuntime,
   startRecordingRuntime,
-} from '../../../test/fakes/recording/recordingHelpers';
+} from '../../../test/helpers/recordingHelpers';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
 
 async function failSave({ services, commands }: TestRuntime): Promise<string> {

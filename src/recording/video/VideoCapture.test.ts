@@ -10,7 +10,7 @@ import {
   listBufferPaths,
   relaunchRuntime,
   startIdleRuntime,
-} from '../../../test/fakes/recording/recordingHelpers';
+} from '../../../test/helpers/recordingHelpers';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
 
 const CALLBACK_MS = 100;

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
-import {
-  DETAIL_CLIP_ID,
-  pressControl,
-  renderClipDetail,
-} from '../../../test/helpers/renderClipDetail';
+import { DETAIL_CLIP_ID, renderClipDetail } from '../../../test/helpers/renderClipDetail';
 import { getClipPath } from '../../storage/paths';
+import { pressButton } from '../../../test/helpers/userActions';
 
 async function typeTitle(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Title'), text);
@@ -17,7 +14,7 @@ describe('route', () => {
   it('offers the Library for an unknown ID', async () => {
     const { getPathname } = await renderApp({ url: '/clip/unknown' });
 
-    await pressControl('Open Library');
+    await pressButton('Open Library');
 
     expect(getPathname()).toBe('/library');
   });
@@ -49,7 +46,7 @@ describe('route', () => {
 describe('title', () => {
   it('is saved as it is typed', async () => {
     const { readClip } = await renderClipDetail();
-    await pressControl('Test clip, rename');
+    await pressButton('Test clip, rename');
 
     await typeTitle('Bridge ');
 
@@ -61,7 +58,7 @@ describe('title', () => {
 
   it('returns to its previous value when it is left blank', async () => {
     const { readClip } = await renderClipDetail();
-    await pressControl('Test clip, rename');
+    await pressButton('Test clip, rename');
     await typeTitle('T');
 
     await typeTitle(' ');
@@ -71,7 +68,7 @@ describe('title', () => {
 
   it('follows a change from elsewhere after an edit', async () => {
     const { runtime, clip } = await renderClipDetail();
-    await pressControl('Test clip, rename');
+    await pressButton('Test clip, rename');
     await typeTitle('Bridge');
     fireEvent(screen.getByLabelText('Title'), 'blur');
 
@@ -86,7 +83,7 @@ describe('actions', () => {
   it('marks the clip as a favorite', async () => {
     await renderClipDetail();
 
-    await pressControl('Add to Favorites');
+    await pressButton('Add to Favorites');
 
     expect(screen.getByRole('button', { name: 'Remove from Favorites' })).toBeOnTheScreen();
   });
@@ -97,7 +94,7 @@ describe('actions', () => {
   ])('Edit with isPremium=%s opens %s', async (isPremium, expectedPathname) => {
     const { getPathname } = await renderClipDetail({ isPremium });
 
-    await pressControl(/^Edit/);
+    await pressButton(/^Edit/);
 
     expect(getPathname()).toBe(expectedPathname);
   });
@@ -106,8 +103,8 @@ describe('actions', () => {
     const { services } = await renderClipDetail();
     const shareFile = jest.spyOn(services.shareSheet, 'shareFile');
 
-    await pressControl('More actions');
-    await pressControl('Share');
+    await pressButton('More actions');
+    await pressButton('Share');
 
     expect(shareFile).toHaveBeenCalledWith(
       expect.stringMatching(/Test clip\.m4a$/),
@@ -118,8 +115,8 @@ describe('actions', () => {
   it('duplicates the clip and offers the copy', async () => {
     await renderClipDetail();
 
-    await pressControl('Duplicate');
-    await pressControl('View');
+    await pressButton('Duplicate');
+    await pressButton('View');
 
     expect(screen.getByRole('button', { name: 'Test clip copy, rename' })).toBeOnTheScreen();
   });
@@ -128,7 +125,7 @@ describe('actions', () => {
     const { services } = await renderClipDetail();
     services.fileStore.setFreeBytes(1_000_000);
 
-    await pressControl('Duplicate');
+    await pressButton('Duplicate');
 
     expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
   });
@@ -136,8 +133,8 @@ describe('actions', () => {
   it('keeps the clip when the deletion is cancelled', async () => {
     const { readClip } = await renderClipDetail();
 
-    await pressControl('Delete');
-    await pressControl('Cancel');
+    await pressButton('Delete');
+    await pressButton('Cancel');
 
     expect(await readClip()).not.toBeNull();
   });
@@ -145,8 +142,8 @@ describe('actions', () => {
   it('deletes the clip and closes after the confirmation', async () => {
     const { readClip, getPathname } = await renderClipDetail();
 
-    await pressControl('Delete');
-    await pressControl('Delete');
+    await pressButton('Delete');
+    await pressButton('Delete');
 
     expect(await readClip()).toBeNull();
     expect(getPathname()).not.toMatch(/^\/clip/);

@@ -3,14 +3,15 @@ import { router } from 'expo-router';
 
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import { expectCopyLength, renderEditor } from '../../../test/helpers/renderEditor';
-import { dragTimeline, pressControl } from '../../../test/helpers/timelineHelpers';
+import { dragTimeline } from '../../../test/helpers/timelineHelpers';
 import { TEMPORARY_DIRECTORY } from '../../storage/paths';
+import { pressButton } from '../../../test/helpers/userActions';
 
 describe('opening', () => {
   test('without premium offers the paywall', async () => {
     const { getPathname } = await renderEditor({ isPremium: false });
 
-    await pressControl('See Premium');
+    await pressButton('See Premium');
 
     expect(getPathname()).toBe('/paywall');
   });
@@ -32,7 +33,7 @@ describe('leaving', () => {
   test('without changes asks nothing', async () => {
     const { getPathname } = await renderEditor();
 
-    await pressControl('Cancel');
+    await pressButton('Cancel');
 
     expect(getPathname()).toBe('/');
   });
@@ -41,8 +42,8 @@ describe('leaving', () => {
     await renderEditor();
     await dragTimeline(0, 0.4);
 
-    await pressControl('Cancel');
-    await pressControl('Keep Editing');
+    await pressButton('Cancel');
+    await pressButton('Keep Editing');
 
     expectCopyLength('0:06');
   });
@@ -51,8 +52,8 @@ describe('leaving', () => {
     const { runtime, getPathname } = await renderEditor();
     await dragTimeline(0, 0.4);
 
-    await pressControl('Cancel');
-    await pressControl('Discard');
+    await pressButton('Cancel');
+    await pressButton('Discard');
 
     expect(getPathname()).toBe('/');
     expect(await runtime.clips.listClips()).toHaveLength(1);
@@ -70,10 +71,10 @@ describe('leaving', () => {
 
   test('stops the preview and deletes its file', async () => {
     const { services } = await renderEditor();
-    await pressControl('Play');
+    await pressButton('Play');
     expect(services.fileStore.listDirectory(TEMPORARY_DIRECTORY)).toHaveLength(1);
 
-    await pressControl('Cancel');
+    await pressButton('Cancel');
 
     expect(services.getLatestPlayer().isReleased).toBe(true);
     expect(services.fileStore.listDirectory(TEMPORARY_DIRECTORY)).toEqual([]);
@@ -85,7 +86,7 @@ describe('exporting', () => {
     const editor = await renderEditor();
     await dragTimeline(0, 0.4);
     editor.services.mediaEngine.pauseStage('encodeAudio');
-    await pressControl('Export copy');
+    await pressButton('Export copy');
     return editor;
   }
 
@@ -97,7 +98,7 @@ describe('exporting', () => {
   });
 
   test.each([
-    ['Cancel', () => pressControl('Cancel')],
+    ['Cancel', () => pressButton('Cancel')],
     ['a back navigation', () => act(async () => router.back())],
   ])('%s stops it and keeps the edit', async (_description, cancelExport) => {
     const { clip, services } = await startPausedExport();
@@ -114,7 +115,7 @@ describe('exporting', () => {
     await dragTimeline(0, 0.4);
     services.fileStore.setFreeBytes(1_000_000);
 
-    await pressControl('Export copy');
+    await pressButton('Export copy');
 
     expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
     expectCopyLength('0:06');
@@ -123,9 +124,9 @@ describe('exporting', () => {
   test('succeeds on a second attempt', async () => {
     const { services, getPathname } = await renderEditor();
     services.mediaEngine.failNextCall('encodeAudio');
-    await pressControl('Export copy');
+    await pressButton('Export copy');
 
-    await pressControl('Export copy');
+    await pressButton('Export copy');
 
     expect(getPathname()).toMatch(/^\/clip\//);
   });
@@ -136,7 +137,7 @@ describe('previewing', () => {
     const { services } = await renderEditor();
     await dragTimeline(0, 0.4);
 
-    await pressControl('Play');
+    await pressButton('Play');
 
     const { path, isPlaying } = services.getLatestPlayer();
     expect(isPlaying).toBe(true);
@@ -147,7 +148,7 @@ describe('previewing', () => {
     const { services } = await renderEditor();
     services.mediaEngine.pauseStage('decodeAudio');
 
-    await pressControl('Play');
+    await pressButton('Play');
 
     expect(screen.getByRole('progressbar', { name: 'Preparing playback' })).toBeOnTheScreen();
   });
@@ -155,9 +156,9 @@ describe('previewing', () => {
   test('offers a retry after a failure', async () => {
     const { services } = await renderEditor();
     services.mediaEngine.failNextCall('decodeAudio');
-    await pressControl('Play');
+    await pressButton('Play');
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     expect(services.getLatestPlayer().isPlaying).toBe(true);
   });

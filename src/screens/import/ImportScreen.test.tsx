@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeAudio } from '../../../dev/fakes/media/fakeMediaFiles';
-import { pressButton, renderLibrary } from '../../../test/helpers/libraryScreen';
+import { renderLibrary } from '../../../test/helpers/libraryScreen';
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
+import { pressButton } from '../../../test/helpers/userActions';
 
 const FILES = { 'Good.wav': createFakeAudio({ durationMs: 3000 }), 'Bad.mp3': new Uint8Array(100) };
 

@@ -5,12 +5,11 @@ import { createSegments } from '../../../test/helpers/createSegments';
 import {
   getClipRow,
   listClipTitles,
-  pressButton,
-  pressElement,
   renderLibrary,
   searchClips,
 } from '../../../test/helpers/libraryScreen';
 import { flushUpdates } from '../../../test/helpers/renderApp';
+import { pressButton, pressElement } from '../../../test/helpers/userActions';
 
 const TALK = {
   title: 'Talk',

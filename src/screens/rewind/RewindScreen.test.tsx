@@ -6,17 +6,13 @@ import {
   listBufferPaths,
   LOW_SAMPLE_RATE,
   startIdleRuntime,
-} from '../../../test/fakes/recording/recordingHelpers';
+} from '../../../test/helpers/recordingHelpers';
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
-import {
-  dragTimeline,
-  layOutTimeline,
-  pressControl,
-  tapTimeline,
-} from '../../../test/helpers/timelineHelpers';
+import { dragTimeline, layOutTimeline, tapTimeline } from '../../../test/helpers/timelineHelpers';
 import { i18next } from '../../i18n/i18n';
 import type { RecordingMode } from '../../recording/RecorderSession';
+import { pressButton } from '../../../test/helpers/userActions';
 
 type Options = { isPremium?: boolean; mode?: RecordingMode; markersSec?: number[] };
 
@@ -85,7 +81,7 @@ describe('saving', () => {
     await dragTimeline(90 / 120, 20 / 120);
     await dragTimeline(1, 65 / 120);
 
-    await pressControl('Save Selection');
+    await pressButton('Save Selection');
 
     await expectSavedSeconds(runtime, 20, 65);
     expect(getPathname()).toBe('/');
@@ -96,7 +92,7 @@ describe('saving', () => {
     const { runtime } = await renderRewind(120);
     await recordSeconds(runtime, 1000);
 
-    await pressControl('Save Selection');
+    await pressButton('Save Selection');
 
     await expectSavedSeconds(runtime, 90, 120);
   });
@@ -105,7 +101,7 @@ describe('saving', () => {
     const { services, getPathname } = await renderRewind(120);
     services.fileStore.setFreeBytes(1_000_000);
 
-    await pressControl('Save Selection');
+    await pressButton('Save Selection');
 
     expect(getPathname()).toBe('/rewind');
     expect(screen.getByRole('button', { name: 'Save Selection' })).toBeEnabled();
@@ -113,10 +109,10 @@ describe('saving', () => {
 
   async function saveOverFreeLimit() {
     const app = await renderRewind(400, { isPremium: false });
-    await pressControl('Zoom out');
-    await pressControl('Zoom out');
+    await pressButton('Zoom out');
+    await pressButton('Zoom out');
     await dragTimeline(370 / 400, 0);
-    await pressControl('Save Selection, Premium');
+    await pressButton('Save Selection, Premium');
     return app;
   }
 
@@ -130,8 +126,8 @@ describe('saving', () => {
   test('over the free limit it continues after the purchase', async () => {
     const { runtime } = await saveOverFreeLimit();
 
-    await pressControl(/^Unlock/);
-    await pressControl('Close');
+    await pressButton(/^Unlock/);
+    await pressButton('Close');
 
     await expectSavedSeconds(runtime, 0, 400);
   });
@@ -139,7 +135,7 @@ describe('saving', () => {
   test('a video buffer yields a video clip', async () => {
     const { runtime } = await renderRewind(45, { mode: 'video' });
 
-    await pressControl('Save Selection');
+    await pressButton('Save Selection');
 
     expect(await runtime.clips.listClips()).toMatchObject([{ type: 'video', durationMs: 30_000 }]);
   });
@@ -157,12 +153,12 @@ describe('selecting', () => {
   test('the marker buttons position the playhead for Start Here and End Here', async () => {
     const { runtime } = await renderRewind(120, { markersSec: [25, 70] });
 
-    await pressControl('Previous marker');
-    await pressControl('Previous marker');
-    await pressControl('Start Here');
-    await pressControl('Next marker');
-    await pressControl('End Here');
-    await pressControl('Save Selection');
+    await pressButton('Previous marker');
+    await pressButton('Previous marker');
+    await pressButton('Start Here');
+    await pressButton('Next marker');
+    await pressButton('End Here');
+    await pressButton('Save Selection');
 
     await expectSavedSeconds(runtime, 25, 70);
   });
@@ -173,7 +169,7 @@ describe('listening', () => {
     const { runtime, services } = await renderRewind(20);
     await tapTimeline(0.4);
 
-    await pressControl('Play');
+    await pressButton('Play');
 
     const player = services.getLatestPlayer();
     expect(player).toMatchObject({ isPlaying: true, positionMs: expect.closeTo(8000) });
@@ -184,7 +180,7 @@ describe('listening', () => {
   test('through the speaker shows the hint', async () => {
     await renderRewind(20);
 
-    await pressControl('Play');
+    await pressButton('Play');
 
     expect(screen.getByText(i18next.t('clipDetail:player.speakerHint'))).toBeOnTheScreen();
   });
@@ -207,7 +203,7 @@ test('closing releases the range for eviction', async () => {
   await recordSeconds(runtime, 1000);
   expect(listBufferPaths(runtime)).toContain(firstSegmentPath);
 
-  await pressControl('Close');
+  await pressButton('Close');
 
   expect(listBufferPaths(runtime)).not.toContain(firstSegmentPath);
 });

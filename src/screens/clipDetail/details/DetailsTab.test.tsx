@@ -3,7 +3,8 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { addTestClip } from '../../../../test/helpers/addTestClip';
 import { flushUpdates } from '../../../../test/helpers/renderApp';
-import { pressControl, renderClipDetail } from '../../../../test/helpers/renderClipDetail';
+import { renderClipDetail } from '../../../../test/helpers/renderClipDetail';
+import { pressButton, pressControl } from '../../../../test/helpers/userActions';
 
 const MARKED_CLIP = { markers: [{ offsetMs: 45_000, label: 'Route' }] };
 
@@ -26,7 +27,7 @@ describe('notes', () => {
     const { readClip } = await renderClipDetail();
 
     typeNotes('Check the venue');
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(await readClip()).toMatchObject({ notes: 'Check the venue' });
   });
@@ -37,7 +38,7 @@ describe('notes', () => {
     typeNotes('Check the venue');
     await flushUpdates(500);
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     expect(await readClip()).toMatchObject({ notes: 'Check the venue' });
     expect(screen.queryByText(/isn’t saved yet/)).toBeNull();
@@ -63,7 +64,7 @@ describe('markers', () => {
   it('adds one at the playhead', async () => {
     const { runtime, clip } = await renderClipDetail({ query: '?startMs=14500' });
 
-    await pressControl('Add marker at 0:14');
+    await pressButton('Add marker at 0:14');
 
     expect(await runtime.clips.listMarkers(clip.id)).toMatchObject([{ offsetMs: 14_500 }]);
   });
@@ -71,7 +72,7 @@ describe('markers', () => {
   it('seeks to one', async () => {
     const { services } = await renderClipDetail({ clip: MARKED_CLIP });
 
-    await pressControl('Route, 45 seconds');
+    await pressButton('Route, 45 seconds');
 
     expect(services.getLatestPlayer().positionMs).toBe(45_000);
   });
@@ -79,10 +80,10 @@ describe('markers', () => {
   it('renames one', async () => {
     await renderClipDetail({ clip: MARKED_CLIP });
 
-    await pressControl('Options for Route');
-    await pressControl('Rename');
+    await pressButton('Options for Route');
+    await pressButton('Rename');
     fireEvent.changeText(screen.getByLabelText('Name'), ' Van budget ');
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Van budget, 45 seconds' })).toBeOnTheScreen();
   });
@@ -90,18 +91,18 @@ describe('markers', () => {
   it('deletes one', async () => {
     const { runtime, clip } = await renderClipDetail({ clip: MARKED_CLIP });
 
-    await pressControl('Options for Route');
-    await pressControl('Delete');
+    await pressButton('Options for Route');
+    await pressButton('Delete');
 
     expect(await runtime.clips.listMarkers(clip.id)).toEqual([]);
   });
 
   it('restores a deleted one with Undo', async () => {
     const { runtime, clip } = await renderClipDetail({ clip: MARKED_CLIP });
-    await pressControl('Options for Route');
-    await pressControl('Delete');
+    await pressButton('Options for Route');
+    await pressButton('Delete');
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     expect(await runtime.clips.listMarkers(clip.id)).toMatchObject(MARKED_CLIP.markers);
   });
@@ -112,8 +113,8 @@ it('assigns a tag through the picker', async () => {
     prepareRuntime: ({ clips }) => clips.createTag('Band'),
   });
 
-  await pressControl('Add a tag');
-  await pressControl('Band', 'checkbox');
+  await pressButton('Add a tag');
+  await pressControl('checkbox', 'Band');
 
   expect((await readClip())?.tagIds).toHaveLength(1);
 });
@@ -127,7 +128,7 @@ describe('an edited copy', () => {
       prepareRuntime: (runtime) => addTestClip(runtime, { id: 'original', title: 'First take' }),
     });
 
-    await pressControl('Edited from “First take”', 'link');
+    await pressControl('link', 'Edited from “First take”');
 
     expect(getPathname()).toBe('/clip/original');
   });

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { flushUpdates } from '../../../../test/helpers/renderApp';
-import { pressControl, renderClipDetail } from '../../../../test/helpers/renderClipDetail';
+import { renderClipDetail } from '../../../../test/helpers/renderClipDetail';
+import { pressButton, pressControl } from '../../../../test/helpers/userActions';
 
 function getWaveform() {
   return screen.getByRole('slider', { name: 'Playback position' });
@@ -10,7 +11,7 @@ function getWaveform() {
 
 it('shows the elapsed and remaining time of the playing clip', async () => {
   const { services } = await renderClipDetail();
-  await pressControl('Play');
+  await pressButton('Play');
 
   act(() => services.getLatestPlayer().reportPosition(14_500));
 
@@ -36,7 +37,7 @@ it('is adjustable without dragging', async () => {
 it('continues playing from where a drag ends', async () => {
   const { services } = await renderClipDetail();
   fireEvent(getWaveform(), 'layout', { nativeEvent: { layout: { width: 300, height: 100 } } });
-  await pressControl('Play');
+  await pressButton('Play');
 
   act(() =>
     fireGestureHandler(getByGestureTestId('waveform-pan'), [
@@ -54,19 +55,19 @@ it('continues playing from where a drag ends', async () => {
 it('plays at the chosen speed', async () => {
   const { services } = await renderClipDetail();
 
-  await pressControl(/Playback speed/);
-  await pressControl('0.5×', 'radio');
+  await pressButton(/Playback speed/);
+  await pressControl('radio', '0.5×');
 
   expect(services.getLatestPlayer().rate).toBe(0.5);
 });
 
 it('loops between the positions at which A and B were set', async () => {
   const { services } = await renderClipDetail({ query: '?startMs=10000' });
-  await pressControl('Loop', 'switch');
-  await pressControl(/Set A/);
-  await pressControl('Forward 10 seconds');
-  await pressControl(/Set B/);
-  await pressControl('Play');
+  await pressControl('switch', 'Loop');
+  await pressButton(/Set A/);
+  await pressButton('Forward 10 seconds');
+  await pressButton(/Set B/);
+  await pressButton('Play');
 
   act(() => services.getLatestPlayer().reportPosition(20_030));
 
@@ -75,19 +76,19 @@ it('loops between the positions at which A and B were set', async () => {
 
 it('stops when the sheet closes', async () => {
   const { services } = await renderClipDetail();
-  await pressControl('Play');
+  await pressButton('Play');
 
-  await pressControl('Close');
+  await pressButton('Close');
 
   expect(services.getLatestPlayer().isReleased).toBe(true);
 });
 
 it('offers a retry after playback fails', async () => {
   const { services } = await renderClipDetail();
-  await pressControl('Play');
+  await pressButton('Play');
   act(() => services.getLatestPlayer().emitEvent({ type: 'failed' }));
 
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   expect(services.getLatestPlayer().isPlaying).toBe(true);
 });
@@ -95,7 +96,7 @@ it('offers a retry after playback fails', async () => {
 it('says that speaker playback is recorded too', async () => {
   await renderClipDetail({ prepareRuntime: ({ commands }) => commands.startCapture('screen') });
 
-  await pressControl('Play');
+  await pressButton('Play');
 
   expect(screen.getByText(/being recorded too/)).toBeOnTheScreen();
 });
@@ -103,7 +104,7 @@ it('says that speaker playback is recorded too', async () => {
 it('plays a video in full screen', async () => {
   const { services } = await renderClipDetail({ clip: { type: 'video' } });
 
-  await pressControl('Full screen');
+  await pressButton('Full screen');
 
   expect(screen.getByTestId('full-screen-video')).toBeOnTheScreen();
   expect(services.getLatestPlayer()).toMatchObject({ type: 'video', isPlaying: true });

@@ -6,23 +6,23 @@ import {
   adjustSlider,
   dragTimeline,
   getSlider,
-  pressControl,
   tapTimeline,
   typeStepperTime,
 } from '../../../../test/helpers/timelineHelpers';
+import { pressButton, pressControl } from '../../../../test/helpers/userActions';
 
 function expectSliderText(name: string, expectedText: string): void {
   expect(getSlider(name)).toHaveAccessibilityValue({ text: expectedText });
 }
 
 function selectTool(name: string): Promise<void> {
-  return pressControl(new RegExp(`^${name}`), 'tab');
+  return pressControl('tab', new RegExp(`^${name}`));
 }
 
 /** Exports, and returns the plan that reached the engine. */
 async function exportPlan({ services }: Awaited<ReturnType<typeof renderEditor>>) {
   const renderClip = jest.spyOn(services.mediaEngine, 'renderClip');
-  await pressControl('Export copy');
+  await pressButton('Export copy');
   return renderClip.mock.calls[0][0];
 }
 
@@ -30,7 +30,7 @@ describe('trim', () => {
   test('a stepper moves its handle by a tenth of a second', async () => {
     await renderEditor();
 
-    await pressControl('Trim end earlier');
+    await pressButton('Trim end earlier');
 
     expectSliderText('Trim end', '0 min 9.9 sec');
   });
@@ -43,7 +43,7 @@ describe('trim', () => {
     for (let repeatIndex = 0; repeatIndex < 3; repeatIndex++) await flushUpdates(80);
     fireEvent(button, 'pressOut');
     expectSliderText('Trim start', '0 min 0.3 sec');
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     expectSliderText('Trim start', '0 min 0 sec');
   });
@@ -88,10 +88,10 @@ describe('trim', () => {
   test('redo restores an undone trim', async () => {
     await renderEditor();
     await dragTimeline(0, 0.4);
-    await pressControl('Undo');
+    await pressButton('Undo');
     expectCopyLength('0:10');
 
-    await pressControl('Redo');
+    await pressButton('Redo');
 
     expectCopyLength('0:06');
   });
@@ -102,7 +102,7 @@ describe('cut', () => {
     await selectTool('Cut');
     for (const fraction of fractions) {
       await tapTimeline(fraction);
-      await pressControl('Add cut');
+      await pressButton('Add cut');
     }
   }
 
@@ -117,9 +117,9 @@ describe('cut', () => {
   test('removing a cut keeps the other', async () => {
     await renderEditor();
     await addCutsAt(0.2, 0.7);
-    await pressControl('Cut 1', 'radio');
+    await pressControl('radio', 'Cut 1');
 
-    await pressControl('Remove cut 1');
+    await pressButton('Remove cut 1');
 
     expectSliderText('Cut start', '0 min 7 sec');
   });
@@ -131,7 +131,7 @@ describe('cut', () => {
     await dragTimeline(0, 0.5);
     expect(screen.getByText(/^Cut 1 is outside the trimmed part/)).toBeOnTheScreen();
 
-    await pressControl('Show');
+    await pressButton('Show');
 
     expect(screen.getByRole('tab', { name: 'Cut, needs attention' })).toBeSelected();
     expect(screen.getByRole('radio', { name: 'Cut 1' })).toBeChecked();
@@ -198,9 +198,9 @@ describe('join', () => {
       ],
     });
     await selectTool('Join');
-    await pressControl('Add clips');
-    for (const title of titles) await pressControl(new RegExp(`^${title}`), 'checkbox');
-    await pressControl(`Add ${titles.length}`);
+    await pressButton('Add clips');
+    for (const title of titles) await pressControl('checkbox', new RegExp(`^${title}`));
+    await pressButton(`Add ${titles.length}`);
     await flushUpdates();
     return editor;
   }
@@ -214,7 +214,7 @@ describe('join', () => {
   test('reordering changes the order in the export', async () => {
     const editor = await renderJoin('Verse', 'Solo');
 
-    await pressControl('Move Solo up');
+    await pressButton('Move Solo up');
 
     expect((await exportPlan(editor)).sources).toMatchObject([
       { path: editor.clip.filePath },
@@ -227,7 +227,7 @@ describe('join', () => {
     await renderJoin('Verse', 'Solo');
     expect(screen.getByText(/the copy will be audio only/)).toBeOnTheScreen();
 
-    await pressControl('Remove Solo');
+    await pressButton('Remove Solo');
     await flushUpdates();
 
     expect(screen.queryByText(/the copy will be audio only/)).toBeNull();
@@ -237,7 +237,7 @@ describe('join', () => {
     await renderJoin('Solo');
     await tapTimeline(0.95);
 
-    await pressControl('Remove Solo');
+    await pressButton('Remove Solo');
     await flushUpdates();
 
     expectSliderText('Playhead', '0 min 10 sec');
@@ -249,7 +249,7 @@ describe('join', () => {
     await act(() => runtime.clips.deleteClips(['verse']));
     await flushUpdates();
     expect(screen.getByRole('button', { name: 'Export copy' })).toBeDisabled();
-    await pressControl('Remove Deleted clip');
+    await pressButton('Remove Deleted clip');
 
     expect(screen.getByRole('button', { name: 'Export copy' })).toBeEnabled();
   });

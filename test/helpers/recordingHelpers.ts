@@ -1,14 +1,10 @@
-import { getCountingSample } from './createFakeMicrophone';
-import { decodeWav } from '../../../dev/fakes/media/wav';
-import type { Clip } from '../../../src/clips/Clip';
-import type {
-  SaveOutcome,
-  SaveRequestResult,
-  SaveResult,
-} from '../../../src/commands/CommandResults';
-import { BUFFER_DIRECTORY } from '../../../src/storage/paths';
-import { createTestServices } from '../../helpers/createTestServices';
-import { startTestRuntime, type TestRuntime } from '../../helpers/startTestRuntime';
+import { getCountingSample } from '../fakes/recording/createFakeMicrophone';
+import { decodeWav } from '../../dev/fakes/media/wav';
+import type { Clip } from '../../src/clips/Clip';
+import type { SaveOutcome, SaveRequestResult, SaveResult } from '../../src/commands/CommandResults';
+import { BUFFER_DIRECTORY } from '../../src/storage/paths';
+import { createTestServices } from './createTestServices';
+import { startTestRuntime, type TestRuntime } from './startTestRuntime';
 
 /** Low enough that a 15-minute buffer takes milliseconds to fill. */
 export const LOW_SAMPLE_RATE = 100;

@@ -1,1 +1,0 @@
-export { createDevCameraServices as createTestCameraServices } from '../../../dev/fakes/camera/createDevCameraServices';

@@ -1,1 +1,0 @@
-export { createDevCommandServices as createTestCommandServices } from '../../../dev/fakes/commands/createDevCommandServices';
