@@ -173,3 +173,9 @@ describe('shortcuts', () => {
     expect(missingReferences).toEqual([]);
   });
 });
+
+test('leaves the iOS-only widgets library out', () => {
+  const packageNames = project.autolinkedModules.map((module) => module.packageName);
+
+  expect(packageNames).not.toContain('expo-widgets');
+});
