@@ -98,6 +98,15 @@ export const RECORDING_SCENARIOS: Record<string, Scenario> = {
       permissionService.statuses.microphone = 'denied';
     },
   },
+  'full-buffer': {
+    prepareRuntime: (runtime, services) => startSampleRecording(runtime, services, 920_000),
+  },
+  'notifications-denied': {
+    prepareServices: ({ permissionService }) => {
+      permissionService.statuses.notifications = 'denied';
+    },
+    prepareRuntime: startSampleRecording,
+  },
   'low-storage': {
     prepareRuntime: async (runtime, services) => {
       services.fileStore.setFreeBytes(160e6);

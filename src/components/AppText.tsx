@@ -1,10 +1,15 @@
-import { Text, type TextProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { Text } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { MAXIMUM_TEXT_SCALES, TEXT_STYLES, type TextVariant } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
-type Props = TextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
+type Props = ComponentPropsWithRef<typeof Text> & {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+};
 
 export function AppText({
   variant = 'body',

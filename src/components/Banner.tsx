@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ICONS, type IconSymbol } from './icons';
 import { Touchable } from './Touchable';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const TONES = {
   info: { fill: 'timelineSurface', iconColor: 'secondaryLabelColor', icon: ICONS.info },
@@ -25,6 +26,7 @@ type Props = {
 export function Banner({ message, tone = 'info', icon, actions = [], style }: Props) {
   const colors = useColors();
   const { fill, iconColor, icon: defaultIcon } = TONES[tone];
+  useIosAnnouncement(tone === 'info' ? null : message);
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <View style={styles.notice}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { closeScreen } from './closeScreen';
+import { useCloseScreen } from './useCloseScreen';
 import { GlassButton } from './GlassButton';
 import { ICONS } from './icons';
 import { Sheet } from './Sheet';
@@ -11,7 +11,7 @@ type Props = { title: string; children: ReactNode };
 /** A sheet whose only header action closes it. */
 export function ClosableSheet({ title, children }: Props) {
   const { t } = useTranslation();
-  const closeSheet = () => closeScreen();
+  const closeSheet = useCloseScreen();
   return (
     <Sheet
       title={title}

@@ -17,7 +17,12 @@ type Props = {
 /** Fills its parent with a centered empty, error or locked state. */
 export function EmptyState({ title, message, icon, illustration, children }: Props) {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    >
       {illustration}
       {icon && <Icon symbol={icon} size={40} color="secondaryLabelColor" />}
       <AppText role="heading" aria-level={2} variant="title" isCentered style={styles.title}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { FocusedHeading } from './FocusedHeading';
 
 type Props = {
   illustration: ReactNode;
@@ -18,9 +19,9 @@ export function PromptLayout({ illustration, title, subtitle, footer, children }
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           {illustration}
-          <AppText role="heading" variant="largeTitle" isCentered style={styles.title}>
+          <FocusedHeading key={title} variant="largeTitle" style={styles.title}>
             {title}
-          </AppText>
+          </FocusedHeading>
           {subtitle && (
             <AppText color="secondaryLabelColor" isCentered>
               {subtitle}

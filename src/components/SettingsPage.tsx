@@ -2,7 +2,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { closeScreen } from './closeScreen';
+import { useCloseScreen } from './useCloseScreen';
 import { GlassButton } from './GlassButton';
 import { ICONS } from './icons';
 import { TabBarInsetContext } from './TabBarInsetContext';
@@ -14,9 +14,8 @@ type Props = { title: string; children: ReactNode };
 export function SettingsPage({ title, children }: Props) {
   const { t } = useTranslation();
   const paddingBottom = use(TabBarInsetContext);
-  const backButton = (
-    <GlassButton label={t('back')} icon={ICONS.back} onPress={() => closeScreen('/settings')} />
-  );
+  const closePage = useCloseScreen('/settings');
+  const backButton = <GlassButton label={t('back')} icon={ICONS.back} onPress={closePage} />;
   return (
     <TabScreen title={title} leadingAction={backButton} isGrouped>
       <ScrollView

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 type Props = {
   title: string;
@@ -36,6 +37,7 @@ export function TabScreen({ title, leadingAction, actions, isGrouped = false, ch
         </View>
         {children}
       </View>
+      <TabBarBackdrop color={backgroundColor} />
     </View>
   );
 }

@@ -3,12 +3,14 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { TEXT_STYLES, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { createStylesHook, useColors } from '../theme/useColors';
 import { AppText } from './AppText';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 type Props = TextInputProps & { label: string; errorMessage?: string | null };
 
 export function TextField({ label, errorMessage, style, ...inputProps }: Props) {
   const colors = useColors();
   const styles = useStyles();
+  useIosAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="caption" color="secondaryLabelColor">
@@ -21,7 +23,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }: Props) 
         style={[styles.input, Boolean(errorMessage) && styles.invalidInput, style]}
       />
       {errorMessage && (
-        <AppText role="alert" variant="secondary" color="destructiveLabelColor">
+        <AppText role="alert" aria-live="polite" variant="secondary" color="destructiveLabelColor">
           {errorMessage}
         </AppText>
       )}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import { useTierLimits } from '../billing/useTierLimits';
 import { parseClipLength } from '../settings/clipLength';
 import { useDialogs } from './dialogs/useDialogs';
+import { TIME_INPUT_PROPS } from './timeInputProps';
 import { usePremiumGate } from './usePremiumGate';
 
 /** Calls `applyLength` for a length that the tier allows, and opens the Paywall for a longer one. */
@@ -24,12 +24,7 @@ export function useClipLengthChoice(applyLength: (lengthSec: number) => void) {
       message: t('customLength.message'),
       label: t('customLength.label'),
       confirmLabel: t('customLength.confirm'),
-      inputProps: {
-        placeholder: t('customLength.placeholder'),
-        // The numeric keypads have no colon; this Android layout has a row of digits.
-        keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password',
-        autoCorrect: false,
-      },
+      inputProps: { ...TIME_INPUT_PROPS, placeholder: t('customLength.placeholder') },
       validateText: (typedText) => {
         const result = parseClipLength(typedText);
         return result.isValid ? null : t(`customLength.errors.${result.reason}`);

@@ -30,7 +30,7 @@ export function usePremiumGate(feature: PremiumFeature): PremiumGate {
     runWhenUnlocked: (action) => {
       if (!isLocked) return action?.();
       pendingActionRef.current = action;
-      router.push({ pathname: '/paywall', params: { feature } });
+      router.navigate({ pathname: '/paywall', params: { feature } });
     },
   };
 }

@@ -35,6 +35,8 @@ export const SCREEN_PADDING = 16;
 export const TOUCH_TARGET_SIZE = 44;
 export const PRESSED_OPACITY = 0.85;
 export const DISABLED_OPACITY = 0.4;
+/** A second tap within this interval is treated as part of the first. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 export const MOTION_DURATION_MS = 200;
 export const MOTION_BEZIER = [0.33, 0, 0.2, 1] as const;
 export const FLOATING_SHADOW = '0 2px 14px rgba(0, 0, 0, 0.12)';

@@ -12,11 +12,12 @@ test('Onboarding: permissions', async ({ page }) => {
   await page.getByRole('button', { name: 'I’ll Ask First' }).click();
   await captureScreen(page, 'onboarding-microphone');
   await page.getByRole('button', { name: 'Continue' }).click();
+  await captureScreen(page, 'onboarding-camera');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('heading', { name: 'Speech recognition' })).toBeVisible();
   await page.evaluate(() => {
     window.previewSession.services.permissionService.promptAnswer = 'denied';
   });
-  await captureScreen(page, 'onboarding-camera');
-  await page.getByRole('button', { name: 'Not Now' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await captureScreen(page, 'onboarding-speech-denied', { hasSizeVariants: true });

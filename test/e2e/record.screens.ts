@@ -11,7 +11,9 @@ const STATES = [
   { scenario: 'microphone-denied', text: 'The microphone is off' },
   { scenario: 'low-storage', text: 'Storage is almost full' },
   { scenario: 'video', text: 'Keep the app open while filming', hasSizeVariants: true },
-  { scenario: 'camera-denied', text: 'The camera is off' },
+  { scenario: 'camera-denied', text: 'The camera is off', hasSizeVariants: true },
+  { scenario: 'full-buffer', text: '−15:00' },
+  { scenario: 'notifications-denied', text: 'Notifications are off', hasSizeVariants: true },
 ];
 
 for (const { scenario, name = scenario, text, hasSizeVariants } of STATES) {
@@ -58,4 +60,19 @@ test('Record: video consent', async ({ page }) => {
   await page.getByRole('tab', { name: 'Video' }).click();
   await expect(page.getByText('Ask before you film')).toBeVisible();
   await captureScreen(page, 'record-video-consent');
+});
+
+test('Record: discard', async ({ page }) => {
+  await openScenario(page, 'stopped');
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'record-discard');
+});
+
+test('Record: stale buffer', async ({ page }) => {
+  await openScenario(page, 'interrupted');
+  await page.clock.setSystemTime(Date.now() + 16 * 60_000);
+  await page.getByRole('button', { name: 'Resume recording' }).click();
+  await expect(page.getByText('Keep your earlier recording?')).toBeVisible();
+  await captureScreen(page, 'record-stale-buffer', { hasSizeVariants: true });
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useColors';
 import { AppText } from '../AppText';
+import { FocusedHeading } from '../FocusedHeading';
 import { Icon } from '../Icon';
 import { ICONS, type IconSymbol } from '../icons';
 import { Touchable } from '../Touchable';
@@ -27,16 +28,14 @@ export function ActionMenu<Value>({ title, actions, onSelect }: Props<Value>) {
   const styles = useStyles();
   return (
     <View role="dialog" aria-label={title} style={styles.card}>
-      <AppText
-        role="heading"
+      <FocusedHeading
         variant="sectionTitle"
         color="secondaryLabelColor"
-        isCentered
         numberOfLines={2}
         style={styles.title}
       >
         {title}
-      </AppText>
+      </FocusedHeading>
       <ScrollView>
         {actions.map(({ value, label, subtitle, icon, isDestructive, isSelected, isLocked }) => (
           <Touchable
@@ -78,7 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     flexShrink: 1,
     borderRadius: 20,
     overflow: 'hidden',
-    backgroundColor: colors.raisedSurface,
+    backgroundColor: colors.listCellSurface,
   },
   title: { margin: 14 },
   row: {

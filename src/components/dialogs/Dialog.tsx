@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { createStylesHook } from '../../theme/useColors';
 import { AppText } from '../AppText';
 import { Button, type ButtonVariant } from '../Button';
+import { FocusedHeading } from '../FocusedHeading';
 
 export type DialogButton = {
   label: string;
@@ -14,7 +15,7 @@ export type DialogButton = {
 
 type Props = { title: string; message?: string; buttons?: DialogButton[]; children?: ReactNode };
 
-/** The card of a dialog. Up to two buttons share a row when they fit; more are stacked. */
+/** A card whose content scrolls above its buttons. Two buttons share a row; more are stacked. */
 export function Dialog({ title, message, buttons = [], children }: Props) {
   const styles = useStyles();
   const isStacked = buttons.length > 2;
@@ -22,9 +23,7 @@ export function Dialog({ title, message, buttons = [], children }: Props) {
     <View role="dialog" aria-label={title} style={styles.card}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.texts}>
-          <AppText role="heading" variant="headline" isCentered>
-            {title}
-          </AppText>
+          <FocusedHeading variant="headline">{title}</FocusedHeading>
           {message && (
             <AppText variant="callout" color="secondaryLabelColor" isCentered>
               {message}
@@ -32,19 +31,19 @@ export function Dialog({ title, message, buttons = [], children }: Props) {
           )}
         </View>
         {children}
-        {buttons.length > 0 && (
-          <View style={isStacked ? styles.buttonColumn : styles.buttonRow}>
-            {buttons.map((button) => (
-              <Button
-                key={button.label}
-                isCompact
-                {...button}
-                style={!isStacked && styles.rowButton}
-              />
-            ))}
-          </View>
-        )}
       </ScrollView>
+      {buttons.length > 0 && (
+        <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
+          {buttons.map((button) => (
+            <Button
+              key={button.label}
+              isCompact
+              {...button}
+              style={!isStacked && styles.rowButton}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -56,11 +55,11 @@ const useStyles = createStylesHook((colors) => ({
     flexShrink: 1,
     borderRadius: 20,
     overflow: 'hidden',
-    backgroundColor: colors.raisedSurface,
+    backgroundColor: colors.listCellSurface,
   },
-  content: { padding: 20, gap: 16 },
+  content: { padding: 20, paddingBottom: 16, gap: 16 },
   texts: { gap: 6 },
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 10 },
-  buttonColumn: { gap: 10 },
+  buttons: { paddingHorizontal: 20, paddingBottom: 20, gap: 10 },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap-reverse' },
   rowButton: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -1,17 +1,22 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION_BEZIER, MOTION_DURATION_MS } from '../../theme/tokens';
+import { DOUBLE_TAP_INTERVAL_MS, MOTION_BEZIER, MOTION_DURATION_MS } from '../../theme/tokens';
 import { SurfaceContext, useColors } from '../../theme/useColors';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 
-type Props = { isCovered: boolean; onDismiss: () => void; children: ReactNode };
+type Props = {
+  isCovered?: boolean;
+  /** Without it, a tap outside the dialog does nothing. */
+  onDismiss?: () => void;
+  children: ReactNode;
+};
 
 /** The scrim behind one dialog. It centers the dialog above the keyboard. */
-export function DialogOverlay({ isCovered, onDismiss, children }: Props) {
+export function DialogOverlay({ isCovered = false, onDismiss, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -31,16 +36,29 @@ export function DialogOverlay({ isCovered, onDismiss, children }: Props) {
         },
       ]}
     >
-      <Pressable
-        role="button"
-        aria-label={t('dismissDialog')}
-        // With the keyboard open, a tap outside must not discard the typed text.
-        onPress={keyboardHeight > 0 ? Keyboard.dismiss : onDismiss}
-        style={StyleSheet.absoluteFill}
-      />
+      {onDismiss && (
+        <Pressable
+          role="button"
+          aria-label={t('dismissDialog')}
+          // With the keyboard open, a tap outside must not discard the typed text.
+          onPress={keyboardHeight > 0 ? Keyboard.dismiss : onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <SurfaceContext value="sheet">{children}</SurfaceContext>
+      <DoubleTapBlocker />
     </Animated.View>
   );
+}
+
+/** Receives the second tap of the double tap that opened the dialog, so that it chooses nothing. */
+function DoubleTapBlocker() {
+  const [isBlocking, setIsBlocking] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isBlocking && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({

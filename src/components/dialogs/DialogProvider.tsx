@@ -1,12 +1,13 @@
-import { createContext, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { createContext, useCallback, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DialogOverlay } from './DialogOverlay';
+import { useAndroidBack } from '../useAndroidBack';
+
+export type RenderDialog<Result> = (closeDialog: (result: Result | null) => void) => ReactNode;
 
 /** Resolves with the value passed to `closeDialog`, or null when the user dismisses the dialog. */
-export type ShowDialog = <Result>(
-  renderDialog: (closeDialog: (result: Result | null) => void) => ReactNode,
-) => Promise<Result | null>;
+export type ShowDialog = <Result>(renderDialog: RenderDialog<Result>) => Promise<Result | null>;
 
 export const DialogContext = createContext<ShowDialog | null>(null);
 
@@ -40,14 +41,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
     [],
   );
 
-  useEffect(() => {
-    if (!topDialog || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topDialog.dismissDialog();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topDialog]);
+  useAndroidBack(topDialog?.dismissDialog);
 
   return (
     <DialogContext value={showDialog}>

@@ -4,7 +4,7 @@ import { i18next } from '../../i18n/i18n';
 import type { ButtonVariant } from '../Button';
 import { ActionMenu, type ActionMenuOptions } from './ActionMenu';
 import { Dialog } from './Dialog';
-import { DialogContext, type ShowDialog } from './DialogProvider';
+import { DialogContext, type RenderDialog, type ShowDialog } from './DialogProvider';
 import { TextPromptDialog, type TextPromptOptions } from './TextPromptDialog';
 
 type DialogText = { title: string; message?: string };
@@ -25,8 +25,19 @@ export function useDialogs() {
 }
 
 function createDialogs(showDialog: ShowDialog) {
+  const openTitles = new Set<string>();
+
+  /** Two taps can both be handled before the first dialog covers its button. */
+  async function showUniqueDialog<Result>(title: string, renderDialog: RenderDialog<Result>) {
+    if (openTitles.has(title)) return null;
+    openTitles.add(title);
+    const result = await showDialog(renderDialog);
+    openTitles.delete(title);
+    return result;
+  }
+
   function chooseButton<const Value>({ buttons, ...text }: ButtonChoiceOptions<Value>) {
-    return showDialog<Value>((closeDialog) => (
+    return showUniqueDialog<Value>(text.title, (closeDialog) => (
       <Dialog
         {...text}
         buttons={buttons.map(({ value, ...button }) => ({
@@ -50,11 +61,13 @@ function createDialogs(showDialog: ShowDialog) {
   }
 
   function chooseAction<const Value>(options: ActionMenuOptions<Value>) {
-    return showDialog<Value>((closeDialog) => <ActionMenu {...options} onSelect={closeDialog} />);
+    return showUniqueDialog<Value>(options.title, (closeDialog) => (
+      <ActionMenu {...options} onSelect={closeDialog} />
+    ));
   }
 
   function promptText(options: TextPromptOptions) {
-    return showDialog<string>((closeDialog) => (
+    return showUniqueDialog<string>(options.title, (closeDialog) => (
       <TextPromptDialog {...options} onClose={closeDialog} />
     ));
   }

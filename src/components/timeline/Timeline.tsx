@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { TimeRange } from '../../media/RenderPlan';
+import { SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
 import { clampNumber } from '../../utils/clampNumber';
 import { getAdjustableProps } from '../getAdjustableProps';
@@ -131,7 +132,13 @@ function PositionAdjuster({ preview, viewport, durationMs, describeTime }: Adjus
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // The padding keeps the playhead's upper cap inside the clipped area.
-  timeline: { flexGrow: 1, paddingTop: 4, overflow: 'hidden' },
+  timeline: {
+    flexGrow: 1,
+    // Keeps the outermost handles away from the edges, where a drag is Android's back gesture.
+    marginHorizontal: Platform.OS === 'android' ? SCREEN_PADDING : 0,
+    // Keeps the playhead's upper cap inside the clipped area.
+    paddingTop: 4,
+    overflow: 'hidden',
+  },
   track: { flexGrow: 1, minHeight: 72, backgroundColor: colors.timelineSurface },
 }));

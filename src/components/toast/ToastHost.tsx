@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -29,6 +29,7 @@ export function ToastHost() {
     <Toast
       type="card"
       config={TOAST_CONFIG}
+      swipeable={false}
       topOffset={insets.top + 6}
       animationConfig={{ type: 'timing', duration }}
     />
@@ -54,7 +55,13 @@ function ToastCard({
   if (!title) return null;
   return (
     <View aria-hidden={!isVisible} style={styles.frame}>
-      <View style={styles.card}>
+      {/* A toast covers header buttons, so any tap or swipe dismisses it. */}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderRelease={() => Toast.hide()}
+        style={styles.card}
+      >
         <Icon {...TONE_ICONS[tone]} size={28} />
         <View style={styles.texts}>
           <AppText variant="callout" style={styles.title}>
@@ -69,6 +76,8 @@ function ToastCard({
         {action && (
           <Touchable
             disabled={!isVisible}
+            // The library's pan responder would take over a touch that moves by 2 points.
+            cancelable={false}
             onPress={() => {
               Toast.hide();
               action.onPress();
@@ -88,13 +97,15 @@ function ToastCard({
 const useStyles = createStylesHook((colors) => ({
   frame: { width: '100%', maxWidth: 460, paddingHorizontal: SCREEN_PADDING },
   card: {
-    minHeight: 60,
+    minHeight: 64,
     paddingHorizontal: 14,
     paddingVertical: 8,
     borderRadius: 20,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.dividerColor,
     backgroundColor: colors.raisedSurface,
     boxShadow: '0 6px 28px rgba(0, 0, 0, 0.2)',
   },

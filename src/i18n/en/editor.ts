@@ -73,7 +73,7 @@ export const editor = {
   },
   extractAudio: {
     label: 'Extract audio',
-    hint: 'The copy is an audio clip. The original keeps its video.',
+    hint: 'Makes the copy an audio clip. The original keeps its video.',
   },
   join: {
     hint: 'Add other clips to the end of this one.',

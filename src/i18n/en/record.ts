@@ -27,6 +27,10 @@ export const record = {
       title: 'The camera is off',
       message: 'Allow Aftertake to use the camera in Settings, or switch to Audio.',
     },
+    cameraUndetermined: {
+      title: 'Video needs the camera',
+      message: 'Tap Record, then allow the camera.',
+    },
     interruptions: {
       call: 'A call took the microphone',
       otherApp: 'Another app took the microphone',

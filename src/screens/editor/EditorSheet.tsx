@@ -14,7 +14,7 @@ import { ToolStrip } from './ToolStrip';
 import { useDiscardGuard } from './useDiscardGuard';
 import type { Clip } from '../../clips/Clip';
 import { Button } from '../../components/Button';
-import { closeScreen } from '../../components/closeScreen';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { GlassButton } from '../../components/GlassButton';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast/showToast';
@@ -34,6 +34,7 @@ export function EditorSheet({ clip }: { clip: Clip }) {
   // An undo can remove the selected cut.
   const cutIndex = Math.min(requestedCutIndex, recipe.cuts.length - 1);
   const handles = createEditorHandles(session, tool, cutIndex);
+  const closeEditor = useCloseScreen('/library');
   const appliedTools = listAppliedTools(recipe, clip);
 
   const { exportState, startExport, cancelExport } = useCopyExport(clip.id, (failure) =>
@@ -57,7 +58,6 @@ export function EditorSheet({ clip }: { clip: Clip }) {
     if (issue.tool === 'cut' && issue.index !== undefined) setCutIndex(issue.index);
   }
 
-  const closeEditor = () => closeScreen('/library');
   return (
     <>
       <View aria-hidden={exportState.status === 'exporting'} style={styles.fill}>

@@ -1,20 +1,19 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { PreviewNotice } from '../../components/timeline/PreviewNotice';
 import { PreviewTransport } from '../../components/timeline/PreviewTransport';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { PreviewPlayer } from '../../editing/preview/PreviewPlayer';
 import { formatTimer } from '../../i18n/formatDuration';
 import { SCREEN_PADDING } from '../../theme/tokens';
 
 type Props = { preview: PreviewPlayer; hasVideo: boolean; disabled: boolean };
 
-const MINIMUM_STACKED_WINDOW_HEIGHT = 740;
-
 /** The time and the playback buttons. They share a row when the height is needed above. */
 export function EditorTransport({ preview, hasVideo, disabled }: Props) {
-  const isCompact = useWindowDimensions().height < MINIMUM_STACKED_WINDOW_HEIGHT || hasVideo;
+  const isCompact = useIsShortWindow() || hasVideo;
   const positionMs = useStore(preview.store, (state) => state.positionMs);
   return (
     <View style={!isCompact && styles.stackedTransport}>

@@ -13,7 +13,7 @@ export function ExportOverlay({ progress, onCancel }: Props) {
   // iOS fails a video export when the screen locks.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <DialogOverlay isCovered={false} onDismiss={ignoreOutsideTap}>
+    <DialogOverlay>
       <Dialog
         title={t('export.title')}
         message={t('export.message')}
@@ -27,6 +27,3 @@ export function ExportOverlay({ progress, onCancel }: Props) {
     </DialogOverlay>
   );
 }
-
-/** An accidental tap must not cancel a long export. */
-function ignoreOutsideTap(): void {}

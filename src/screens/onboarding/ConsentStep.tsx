@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { FeatureRow } from '../../components/FeatureRow';
 import { ICONS } from '../../components/icons';
 import { PromptLayout } from '../../components/PromptLayout';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 
 const POINTS = [
   { name: 'buffer', icon: ICONS.rewind, iconColor: 'tintColor' },
@@ -17,9 +18,10 @@ type Props = { indicator: ReactNode; onContinue: () => void };
 
 export function ConsentStep({ indicator, onContinue }: Props) {
   const { t } = useTranslation('onboarding');
+  const markSize = useIsShortWindow() ? 56 : 92;
   return (
     <PromptLayout
-      illustration={<AppMark size={92} />}
+      illustration={<AppMark size={markSize} />}
       title={t('consent.title')}
       footer={
         <>

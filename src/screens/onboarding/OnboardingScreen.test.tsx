@@ -18,23 +18,30 @@ async function openMicrophoneStep(promptAnswer: 'granted' | 'denied' = 'granted'
   return app;
 }
 
-async function pressOnEachPermissionStep(label: string) {
-  for (let stepIndex = 0; stepIndex < 3; stepIndex++) await pressControl('button', label);
+async function pressContinue(pressCount: number) {
+  for (let index = 0; index < pressCount; index++) await pressControl('button', 'Continue');
 }
 
 test('requests the microphone, the camera and speech recognition in turn', async () => {
   const { services } = await openMicrophoneStep();
   const requestPermission = jest.spyOn(services.permissionService, 'requestPermission');
 
-  await pressOnEachPermissionStep('Continue');
+  await pressContinue(3);
 
   expect(requestPermission.mock.calls).toEqual([['microphone'], ['camera'], ['speech']]);
 });
 
-test('leads to Record when every permission is skipped', async () => {
+test('has no way around a system prompt', async () => {
   await openMicrophoneStep();
 
-  await pressOnEachPermissionStep('Not Now');
+  expect(screen.getByRole('button')).toHaveTextContent('Continue');
+});
+
+test('leads to Record when every permission is denied', async () => {
+  await openMicrophoneStep('denied');
+
+  // A denial keeps its step open, so each step takes two presses.
+  await pressContinue(6);
 
   expect(screen.getByRole('button', { name: 'Start recording' })).toBeOnTheScreen();
 });
@@ -42,7 +49,7 @@ test('leads to Record when every permission is skipped', async () => {
 test('stores its completion', async () => {
   const { services } = await openMicrophoneStep();
 
-  await pressOnEachPermissionStep('Not Now');
+  await pressContinue(3);
 
   expect(await services.flagStore.hasFlag('onboardingCompleted')).toBe(true);
 });

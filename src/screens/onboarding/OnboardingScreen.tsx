@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { reportWriteFailure } from '../../components/toast/showToast';
+import { useAndroidBack } from '../../components/useAndroidBack';
 import { useRuntime } from '../../RuntimeContext';
 import { ConsentStep } from './ConsentStep';
 import { PermissionStep } from './PermissionStep';
@@ -16,14 +17,7 @@ export function OnboardingScreen() {
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex];
 
-  useEffect(() => {
-    if (stepIndex === 0 || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useAndroidBack(stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined);
 
   const stepProps = {
     indicator: <StepIndicator stepIndex={stepIndex} stepCount={STEPS.length} />,

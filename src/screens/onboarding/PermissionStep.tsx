@@ -19,6 +19,7 @@ const PERMISSION_ICONS = {
 
 type Props = { name: keyof typeof PERMISSION_ICONS; indicator: ReactNode; onContinue: () => void };
 
+/** Has no skip button: Apple requires that a permission's introduction leads to the system prompt. */
 export function PermissionStep({ name, indicator, onContinue }: Props) {
   const { t } = useTranslation(['onboarding', 'common']);
   const styles = useStyles();
@@ -46,21 +47,16 @@ export function PermissionStep({ name, indicator, onContinue }: Props) {
             label={t('continue')}
             onPress={status === 'undetermined' ? requestAndContinue : onContinue}
           />
-          {status === 'undetermined' && (
-            <Button variant="plain" isCompact label={t('skip')} onPress={onContinue} />
-          )}
-          {status === 'denied' && (
-            <Button
-              variant="plain"
-              isCompact
-              label={t('common:openSettings')}
-              onPress={permissions.openSystemSettings}
-            />
-          )}
         </>
       }
     >
-      {status === 'denied' && <Banner tone="warning" message={t(`${name}.denied`)} />}
+      {status === 'denied' && (
+        <Banner
+          tone="warning"
+          message={t(`${name}.denied`)}
+          actions={[{ label: t('common:openSettings'), onPress: permissions.openSystemSettings }]}
+        />
+      )}
       {status === 'granted' && <Banner icon={ICONS.checkCircle} message={t(`${name}.granted`)} />}
     </PromptLayout>
   );

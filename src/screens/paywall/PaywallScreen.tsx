@@ -7,13 +7,14 @@ import { PREMIUM_FEATURES, type PremiumFeature } from '../../billing/getTierLimi
 import type { PurchaseOutcome } from '../../billing/startPurchases';
 import { AppMark } from '../../components/AppMark';
 import { Button } from '../../components/Button';
-import { closeScreen } from '../../components/closeScreen';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { FeatureRow } from '../../components/FeatureRow';
 import { GlassButton } from '../../components/GlassButton';
 import { Icon } from '../../components/Icon';
 import { ICONS } from '../../components/icons';
 import { PromptLayout } from '../../components/PromptLayout';
 import { Sheet } from '../../components/Sheet';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useRuntime } from '../../RuntimeContext';
 import { createStylesHook } from '../../theme/useColors';
 import { PurchaseControls } from './PurchaseControls';
@@ -35,7 +36,8 @@ export function PaywallScreen() {
     ...PREMIUM_FEATURES.filter((feature) => feature === requestedFeature),
     ...PREMIUM_FEATURES.filter((feature) => feature !== requestedFeature),
   ];
-  const closePaywall = () => closeScreen();
+  const closePaywall = useCloseScreen();
+  const isShortWindow = useIsShortWindow();
   const successKey = outcome === 'restored' ? 'outcomes.restored' : 'outcomes.purchased';
 
   const layout = isPremium
@@ -46,7 +48,7 @@ export function PaywallScreen() {
         footer: <Button label={t('continue')} onPress={closePaywall} />,
       }
     : {
-        illustration: <AppMark size={76} />,
+        illustration: !isShortWindow && <AppMark size={76} />,
         title: t('title'),
         subtitle: t('subtitle'),
         footer: <PurchaseControls outcome={outcome} onOutcome={setOutcome} />,

@@ -46,7 +46,7 @@ export function PurchaseControls({ outcome, onOutcome }: Props) {
     <>
       {notice !== null && notice !== 'cancelled' && (
         <Banner
-          tone={notice === 'pending' || notice === 'nothingToRestore' ? 'info' : 'error'}
+          tone={notice === 'pending' || notice === 'nothingToRestore' ? 'warning' : 'error'}
           message={t('notice', {
             title: t(`outcomes.${notice}.title`),
             message: t(`outcomes.${notice}.message`),

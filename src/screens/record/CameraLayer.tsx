@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { useIsCameraNeeded } from './useIsCameraNeeded';
 import { usePermissionStatus } from '../../permissions/usePermissionStatus';
 import { getDisplayState, isCaptureActive } from '../../recording/getDisplayState';
 import { useRecorderSession } from '../../recording/useRecorderSession';
@@ -24,12 +25,13 @@ export function CameraLayer() {
   const { CameraPreview } = useRuntime().services;
   const session = useRecorderSession();
   const isCameraGranted = usePermissionStatus('camera') === 'granted';
-  if (session.mode !== 'video') return null;
+  const isCapturing = isCaptureActive(getDisplayState(session));
+  const isCameraNeeded = useIsCameraNeeded(isCapturing);
 
   return (
     <View aria-hidden style={styles.layer}>
-      {isCameraGranted && <CameraPreview style={StyleSheet.absoluteFill} />}
-      {isCaptureActive(getDisplayState(session)) && <KeepAwake />}
+      {isCameraGranted && isCameraNeeded && <CameraPreview style={StyleSheet.absoluteFill} />}
+      {isCapturing && <KeepAwake />}
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="cameraShade" x1="0" y1="0" x2="0" y2="1">

@@ -12,11 +12,11 @@ import { RecordButton } from './RecordButton';
 import { SideButton } from './SideButton';
 import { useStartRecording } from './useStartRecording';
 
-const FINISH_ICON = { ios: 'stop', android: 'stop' } as const;
+const FINISH_ICON = { ios: 'stop.fill', solidPath: 'M6 6h12v12H6z' } as const;
 
 export function CaptureControls({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation(['record', 'common']);
-  const { commands } = useRuntime();
+  const { commands, recording } = useRuntime();
   const dialogs = useDialogs();
   const session = useRecorderSession();
   const startRecording = useStartRecording();
@@ -38,7 +38,10 @@ export function CaptureControls({ isCompact }: { isCompact: boolean }) {
       confirmLabel: t('common:discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await commands.discardBuffer();
+    // A hands-free start can replace the buffer while the dialog is open.
+    const { isStarting, bufferStartedAt } = recording.sessionStore.getState();
+    const isSameBuffer = !isStarting && bufferStartedAt === session.bufferStartedAt;
+    if (isConfirmed && isSameBuffer) await commands.discardBuffer();
   }
 
   function getLeadingButtonProps() {

@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Pill } from '../../components/Pill';
 import { useClipLengthChoice } from '../../components/useClipLengthChoice';
@@ -19,6 +20,13 @@ export function ClipLengthPicker({ isSingleRow }: { isSingleRow: boolean }) {
   const pillStyle = isSingleRow ? styles.rowPill : styles.gridPill;
   const spokenLength = formatSpokenDuration(selectedClipSec * 1000);
 
+  const rowRef = useRef<ScrollView>(null);
+
+  /** The single row opens at the selected length, with its two predecessors in view. */
+  function scrollToPill({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    rowRef.current?.scrollTo({ x: Math.max(0, layout.x - 2.5 * layout.width), animated: false });
+  }
+
   const pills = (
     <View
       role="radiogroup"
@@ -33,6 +41,7 @@ export function ClipLengthPicker({ isSingleRow }: { isSingleRow: boolean }) {
           isSelected={lengthSec === selectedClipSec}
           isLocked={lengthSec > maximumClipSec}
           onPress={() => chooseLength(lengthSec)}
+          onLayout={lengthSec === selectedClipSec ? scrollToPill : undefined}
           style={pillStyle}
         />
       ))}
@@ -41,6 +50,7 @@ export function ClipLengthPicker({ isSingleRow }: { isSingleRow: boolean }) {
         aria-label={isCustom ? t('lengths.customLabel', { length: spokenLength }) : undefined}
         isSelected={isCustom}
         onPress={chooseCustomLength}
+        onLayout={isCustom ? scrollToPill : undefined}
         style={pillStyle}
       />
     </View>
@@ -49,6 +59,7 @@ export function ClipLengthPicker({ isSingleRow }: { isSingleRow: boolean }) {
   if (!isSingleRow) return pills;
   return (
     <ScrollView
+      ref={rowRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.row}

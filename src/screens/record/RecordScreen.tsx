@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { use } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabBarInsetContext } from '../../components/TabBarInsetContext';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '../../theme/tokens';
 import { SurfaceContext } from '../../theme/useColors';
@@ -16,13 +17,11 @@ import { RecordNotices } from './RecordNotices';
 import { SaveClipButton } from './SaveClipButton';
 import { VideoStage } from './VideoStage';
 
-const COMPACT_HEIGHT = 720;
-
 /** Transparent: in video mode, `CameraLayer` shows the preview behind it. */
 export function RecordScreen() {
   const isVideo = useRecorderSession().mode === 'video';
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsShortWindow();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = use(TabBarInsetContext);
 

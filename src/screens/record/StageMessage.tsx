@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useIosAnnouncement } from '../../components/useIosAnnouncement';
 import { useRuntime } from '../../RuntimeContext';
 import type { StageMessageContent } from './useStageMessage';
 
 export function StageMessage({ title, message, needsSettings }: StageMessageContent) {
   const { t } = useTranslation();
   const { openSystemSettings } = useRuntime().permissions;
+  useIosAnnouncement(title);
   return (
     <View aria-live="polite" style={styles.message}>
       <AppText variant="headline" isCentered>

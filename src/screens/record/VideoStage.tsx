@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ICONS } from '../../components/icons';
+import { usePermissionStatus } from '../../permissions/usePermissionStatus';
 import { getDisplayState } from '../../recording/getDisplayState';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
@@ -21,8 +22,9 @@ export function VideoStage() {
   const { commands } = useRuntime();
   const isReady = getDisplayState(useRecorderSession()) === 'ready';
   const stageMessage = useStageMessage();
+  const hasPicture = usePermissionStatus('camera') === 'granted';
   // The introduction would cover the shot that the user is framing.
-  const showsMessage = stageMessage && (stageMessage.needsSettings || !isReady);
+  const showsMessage = stageMessage && (stageMessage.needsSettings || !isReady || !hasPicture);
 
   return (
     <View style={styles.stage}>
@@ -50,6 +52,7 @@ export function VideoStage() {
           label={t('buttons.switchCamera')}
           icon={{ ios: 'arrow.triangle.2.circlepath.camera', android: 'cameraswitch' }}
           color="primaryLabelColor"
+          disabled={!hasPicture}
           onPress={commands.switchCameraFacing}
           style={styles.switchButton}
         />

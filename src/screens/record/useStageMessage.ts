@@ -14,7 +14,9 @@ export function useStageMessage(): StageMessageContent | null {
   const session = useRecorderSession();
   const { liveStore } = useRuntime().recording;
   const isMicrophoneDenied = usePermissionStatus('microphone') === 'denied';
-  const isCameraDenied = usePermissionStatus('camera') === 'denied' && session.mode === 'video';
+  const cameraStatus = usePermissionStatus('camera');
+  const isVideo = session.mode === 'video';
+  const isCameraDenied = isVideo && cameraStatus === 'denied';
   const displayState = getDisplayState(session);
   if (isCaptureActive(displayState)) return null;
 
@@ -34,7 +36,10 @@ export function useStageMessage(): StageMessageContent | null {
         : t('stage.emptyInterruptedMessage'),
     };
   }
-  return hasBuffer
-    ? { title: t('stage.stopped.title'), message: t('stage.stopped.message', { length }) }
-    : { title: t('stage.ready.title'), message: t('stage.ready.message') };
+  if (hasBuffer) {
+    return { title: t('stage.stopped.title'), message: t('stage.stopped.message', { length }) };
+  }
+  const key =
+    isVideo && cameraStatus === 'undetermined' ? 'stage.cameraUndetermined' : 'stage.ready';
+  return { title: t(`${key}.title`), message: t(`${key}.message`) };
 }

@@ -9,7 +9,7 @@ import { SelectionSummary } from './SelectionSummary';
 import { useTierLimits } from '../../billing/useTierLimits';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { closeScreen } from '../../components/closeScreen';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { ICONS } from '../../components/icons';
 import {
   getEdgeLimits,
@@ -41,6 +41,7 @@ export function BufferSelection({ selector }: { selector: BufferRangeSelector })
   const [isSaving, setIsSaving] = useState(false);
   const { maximumClipSec } = useTierLimits();
   const { runWhenUnlocked } = usePremiumGate('longClips');
+  const closeRewind = useCloseScreen();
   const isOverLimit = getRangeLengthMs(range) > maximumClipSec * 1000;
 
   const { content, markersMs, videoSpans } = useMemo(() => readTimelineData(selector), [selector]);
@@ -54,8 +55,8 @@ export function BufferSelection({ selector }: { selector: BufferRangeSelector })
   async function saveSelection(): Promise<void> {
     setIsSaving(true);
     const { status } = await commands.requestRangeSave(selector, range);
-    if (status === 'queued') closeScreen();
-    else setIsSaving(false);
+    setIsSaving(false);
+    if (status === 'queued') closeRewind();
   }
 
   function requestSave(): void {

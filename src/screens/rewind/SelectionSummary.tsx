@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { getRangeLengthMs } from '../../editing/timeRanges';
 import { formatSpokenDuration, formatTimer } from '../../i18n/formatDuration';
 import type { TimeRange } from '../../media/RenderPlan';
@@ -11,14 +12,12 @@ import { createStylesHook } from '../../theme/useColors';
 
 type Props = { range: TimeRange; hasVideo: boolean; formatTime: (timeMs: number) => string };
 
-const MINIMUM_LARGE_TIMER_WINDOW_HEIGHT = 700;
-
 /** The recorder's state, the selection's length and its wall-clock times. */
 export function SelectionSummary({ range, hasVideo, formatTime }: Props) {
   const { t } = useTranslation('rewind');
   const styles = useStyles();
   const { state } = useRecorderSession();
-  const isCompact = useWindowDimensions().height < MINIMUM_LARGE_TIMER_WINDOW_HEIGHT || hasVideo;
+  const isCompact = useIsShortWindow() || hasVideo;
   const isRecording = state === 'recording' || state === 'saving';
   const lengthMs = getRangeLengthMs(range);
   return (

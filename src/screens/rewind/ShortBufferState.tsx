@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { closeScreen } from '../../components/closeScreen';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { ICONS } from '../../components/icons';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -15,6 +15,7 @@ export function ShortBufferState() {
   const { t } = useTranslation('rewind');
   const { state } = useRecorderSession();
   const bufferedSec = useBufferedSec();
+  const closeRewind = useCloseScreen();
   const seconds = MINIMUM_CLIP_SEC;
 
   if (state === 'recording' || state === 'saving') {
@@ -34,7 +35,7 @@ export function ShortBufferState() {
       : { title: t('noBuffer.title'), message: t('noBuffer.message') };
   return (
     <EmptyState icon={ICONS.rewind} {...texts}>
-      <Button label={t('backToRecord')} onPress={() => closeScreen()} />
+      <Button label={t('backToRecord')} onPress={closeRewind} />
     </EmptyState>
   );
 }

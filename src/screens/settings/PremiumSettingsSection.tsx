@@ -44,7 +44,7 @@ export function PremiumSettingsSection() {
         icon={ICONS.favorite}
         label={t('paywall:title')}
         value={t(isPremium ? 'premium.owned' : 'premium.notOwned')}
-        onPress={isPremium ? undefined : () => router.push('/paywall')}
+        onPress={isPremium ? undefined : () => router.navigate('/paywall')}
       />
       <ListRow
         icon={{ ios: 'arrow.clockwise', android: 'refresh' }}

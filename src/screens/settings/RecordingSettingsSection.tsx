@@ -101,7 +101,7 @@ export function RecordingSettingsSection() {
       <ListRow
         icon={ICONS.shortcuts}
         label={t('recording.shortcuts')}
-        onPress={() => router.push('/settings/shortcuts')}
+        onPress={() => router.navigate('/settings/shortcuts')}
       />
     </ListSection>
   );

@@ -29,7 +29,7 @@ export function SettingsScreen() {
           <ListRow
             icon={{ ios: 'hand.raised', android: 'shield' }}
             label={t('about.privacy')}
-            onPress={() => router.push('/settings/privacy')}
+            onPress={() => router.navigate('/settings/privacy')}
           />
           <ListRow icon={ICONS.info} label={t('about.version')} value={appVersion} />
         </ListSection>

@@ -16,7 +16,7 @@ export function TabsLayout() {
 
   return (
     <>
-      <CameraLayer />
+      {isVideoMode && <CameraLayer />}
       <Tabs
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (

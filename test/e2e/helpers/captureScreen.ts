@@ -19,6 +19,8 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${variant}.png` });
   }
 
+  // The app misses a change of the color scheme that comes before its first render.
+  await page.getByRole('button').first().waitFor();
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await writeScreenshot(colorScheme);

@@ -7,6 +7,7 @@ import type { Clip } from '../../../clips/Clip';
 import { useClipList } from '../../../clips/clipQueries';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { FocusedHeading } from '../../../components/FocusedHeading';
 import { LoadingState } from '../../../components/LoadingState';
 import { TextField } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
@@ -64,9 +65,7 @@ export function ClipPicker({ excludedIds, onClose }: Props) {
   return (
     <View role="dialog" aria-label={t('join.pickerTitle')} style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="headline" isCentered>
-          {t('join.pickerTitle')}
-        </AppText>
+        <FocusedHeading variant="headline">{t('join.pickerTitle')}</FocusedHeading>
         <TextField
           label={t('join.search')}
           value={query}
@@ -142,7 +141,7 @@ const useStyles = createStylesHook((colors) => ({
     flexShrink: 1,
     borderRadius: 20,
     overflow: 'hidden',
-    backgroundColor: colors.raisedSurface,
+    backgroundColor: colors.listCellSurface,
   },
   header: { paddingHorizontal: 20, paddingTop: 20, paddingBottom: 8 },
   list: { flex: 1, justifyContent: 'center' },

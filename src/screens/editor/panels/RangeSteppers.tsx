@@ -13,6 +13,7 @@ import {
   type HandlePair,
   type RangeEdge,
 } from '../../../components/timeline/HandlePair';
+import { TIME_INPUT_PROPS } from '../../../components/timeInputProps';
 import { Touchable } from '../../../components/Touchable';
 import { parseTimeText } from '../../../editing/parseTimeText';
 import { formatTimer } from '../../../i18n/formatDuration';
@@ -75,7 +76,7 @@ function TimeStepper({ handles, edge, isInvalid }: Props & { edge: RangeEdge }) 
       label: t('stepper.field'),
       initialText: formatTimer(timeMs, 1),
       confirmLabel: t('stepper.confirm'),
-      inputProps: { keyboardType: 'numbers-and-punctuation', autoCorrect: false },
+      inputProps: TIME_INPUT_PROPS,
       validateText,
     });
     const typedMs = text === null ? null : parseTimeText(text);
