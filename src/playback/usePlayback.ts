@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../RuntimeContext';
@@ -31,10 +30,4 @@ export function usePlaybackPositionMs(sourceId: string, resolutionMs = 1): numbe
 
 export function useIsCapturedThroughSpeaker(): boolean {
   return useStore(useRuntime().playback.store, (state) => state.isCapturedThroughSpeaker);
-}
-
-/** Stops and unloads `sourceId` when the caller unmounts. */
-export function useUnloadOnUnmount(sourceId: string): void {
-  const { playback } = useRuntime();
-  useEffect(() => () => playback.unloadSource(sourceId), [playback, sourceId]);
 }

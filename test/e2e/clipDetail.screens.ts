@@ -51,6 +51,21 @@ test('playback during a recording', async ({ page }) => {
   await captureScreen(page, 'clip-speaker-hint');
 });
 
+test('many tags and markers', async ({ page }) => {
+  await openScenario(page, 'library-edge-cases', BRIDGE_PATH);
+  await page.getByRole('button', { name: 'Add a tag' }).click();
+  await captureScreen(page, 'tag-picker-many');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await captureScreen(page, 'clip-edge-cases', { hasSizeVariants: true });
+});
+
+test('damaged file', async ({ page }) => {
+  await openScenario(page, 'damaged-file', BRIDGE_PATH);
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await expect(page.getByText(/Couldn’t play this/)).toBeVisible();
+  await captureScreen(page, 'clip-damaged-file');
+});
+
 test('missing file', async ({ page }) => {
   await openScenario(page, 'missing-file', BRIDGE_PATH);
   await expect(page.getByText(/file is missing, so/)).toBeVisible();

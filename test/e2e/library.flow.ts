@@ -21,6 +21,18 @@ test('a sample clip plays in its row', async ({ page }) => {
   await expect(page.getByText(/^0:0[1-9]$/)).toBeVisible();
 });
 
+test('a row that expands behind the tab bar scrolls into view', async ({ page }) => {
+  await openScenario(page, 'library', '/library');
+
+  await page.getByRole('button', { name: 'Play Chorus harmony' }).click();
+
+  const tabBar = (await page.getByRole('tablist').boundingBox())!;
+  await expect(async () => {
+    const { y, height } = (await page.getByLabel('Forward 10 seconds').boundingBox())!;
+    expect(y + height).toBeLessThan(tabBar.y);
+  }).toPass({ timeout: 10_000 });
+});
+
 test('a swipe deletes a clip after confirmation', async ({ page }) => {
   await openScenario(page, 'library', '/library');
 

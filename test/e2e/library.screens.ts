@@ -22,6 +22,20 @@ test('library with a playing video', async ({ page }) => {
   await captureScreen(page, 'library-video');
 });
 
+test('select mode during a recording', async ({ page }) => {
+  await openScenario(page, 'recording', '/library');
+  await page.getByRole('button', { name: 'Select', exact: true }).click();
+  await captureScreen(page, 'library-select-recording', { hasSizeVariants: true });
+});
+
+test('filters without a match', async ({ page }) => {
+  await openScenario(page, 'library', '/library');
+  await page.getByRole('checkbox', { name: 'Favorites' }).click();
+  await page.getByRole('checkbox', { name: 'Video' }).click();
+  await expect(page.getByText('No matching clips')).toBeVisible();
+  await captureScreen(page, 'library-no-matches');
+});
+
 test('search', async ({ page }) => {
   await openScenario(page, 'library', '/library');
   await page.getByRole('searchbox').fill('xylophone');

@@ -1,3 +1,4 @@
+import { emulateDevice, PHONE, TABLET } from './helpers/emulateDevice';
 import { expect, openScenario, test } from './helpers/fixtures';
 
 const STUDIO_CLIP = '/clip/sample-studio-idea';
@@ -46,4 +47,15 @@ test('the assistant transcribes first, and keeps a ticked item on a second run',
   await expect(runButton).toBeEnabled();
 
   await expect(bookRoom).toBeChecked();
+});
+
+test('the current segment stays in view when the window shrinks', async ({ page }) => {
+  await emulateDevice(page, TABLET);
+  await openScenario(page, 'library', '/clip/sample-tour-planning?tab=transcript&startMs=45000');
+  const lastSegment = page.getByText(/hold the announcement/);
+  await expect(lastSegment).toBeInViewport();
+
+  await emulateDevice(page, PHONE);
+
+  await expect(lastSegment).toBeInViewport();
 });

@@ -58,14 +58,20 @@ for (const [name, scenario, clipPath, title] of [
   });
 }
 
-for (const [name, scenario, path] of [
-  ['transcript-denied', 'speech-denied', `${STUDIO_CLIP}?tab=transcript`],
-  ['assistant-locked', 'library', `${STUDIO_CLIP}?tab=assistant`],
-  ['assistant-empty', 'premium', `${STUDIO_CLIP}?tab=assistant`],
-  ['settings-language', 'library', '/settings/language'],
+for (const [name, scenario, path, expectedText] of [
+  [
+    'transcript-denied',
+    'speech-denied',
+    `${STUDIO_CLIP}?tab=transcript`,
+    'Speech recognition is off',
+  ],
+  ['assistant-locked', 'library', `${STUDIO_CLIP}?tab=assistant`, 'See Premium'],
+  ['assistant-empty', 'premium', `${STUDIO_CLIP}?tab=assistant`, 'Suggest title'],
+  ['settings-language', 'library', '/settings/language', 'French (Canada)'],
 ]) {
   test(name, async ({ page }) => {
     await openScenario(page, scenario, path);
+    await expect(page.getByText(expectedText)).toBeVisible();
     await captureScreen(page, name);
   });
 }

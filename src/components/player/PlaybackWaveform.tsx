@@ -1,25 +1,25 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
+import { computeSeekBars } from './computeSeekBars';
 import { LoopRangeOverlay } from './LoopRangeOverlay';
 import { useScrubGesture } from './useScrubGesture';
 import { formatSpokenDuration } from '../../i18n/formatDuration';
-import { resamplePeaks } from '../../media/peaks';
 import type { PlaybackSource } from '../../playback/PlaybackState';
 import { usePlaybackPositionMs, useSourceState } from '../../playback/usePlayback';
 import { useRuntime } from '../../RuntimeContext';
 import { createStylesHook } from '../../theme/useColors';
 import { clampNumber } from '../../utils/clampNumber';
+import { getAdjustableProps } from '../getAdjustableProps';
 import { useLayoutSize } from '../useLayoutSize';
 import { getBarCount } from '../waveform/createBarPath';
 import { MarkerFlags } from '../waveform/MarkerFlags';
 import { Playhead } from '../waveform/Playhead';
 import { WaveformBars } from '../waveform/WaveformBars';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const NO_PEAKS = new Uint8Array();
 
 type Props = {
@@ -41,34 +41,25 @@ export function PlaybackWaveform(props: Props) {
   const styles = useStyles();
   const { width, onLayout } = useLayoutSize();
   const gesture = useScrubGesture(source, width, isInsideList);
-  const bars = useMemo(() => resamplePeaks(peaks, getBarCount(width)), [peaks, width]);
+  const bars = useMemo(() => computeSeekBars(peaks, getBarCount(width)), [peaks, width]);
   const positionMs = usePlaybackPositionMs(source.id, 1000);
   const range = useSourceState(source.id, (state) => state.range);
   const pointsPerMs = width / Math.max(source.durationMs, 1);
 
-  function adjustPosition({ nativeEvent }: AccessibilityActionEvent): void {
-    const stepMs = clampNumber(source.durationMs / 20, 1000, 30_000);
-    playback.skipSource(source, nativeEvent.actionName === 'increment' ? stepMs : -stepMs);
-  }
+  const stepMs = clampNumber(source.durationMs / 20, 1000, 30_000);
+  const adjustableProps = getAdjustableProps({
+    label: t('player.position'),
+    valueText: t('player.positionValue', {
+      position: formatSpokenDuration(positionMs),
+      duration: formatSpokenDuration(source.durationMs),
+    }),
+    fraction: positionMs / Math.max(source.durationMs, 1),
+    onAdjust: (direction) => playback.skipSource(source, direction * stepMs),
+  });
 
   return (
     <GestureDetector gesture={gesture} touchAction={isInsideList ? 'pan-y' : 'none'}>
-      <View
-        accessible
-        role="slider"
-        aria-label={t('player.position')}
-        aria-valuemin={0}
-        aria-valuemax={Math.ceil(source.durationMs / 1000)}
-        aria-valuenow={positionMs / 1000}
-        aria-valuetext={t('player.positionValue', {
-          position: formatSpokenDuration(positionMs),
-          duration: formatSpokenDuration(source.durationMs),
-        })}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={adjustPosition}
-        onLayout={onLayout}
-        style={[styles.track, { height }, style]}
-      >
+      <View {...adjustableProps} onLayout={onLayout} style={[styles.track, { height }, style]}>
         {range && (
           <LoopRangeOverlay startX={range.startMs * pointsPerMs} endX={range.endMs * pointsPerMs} />
         )}

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { PlaybackSource } from '../../playback/PlaybackState';
@@ -59,6 +59,14 @@ export function VideoFrame({ source, thumbnailPath, style }: Props) {
           onFullScreenExit={exitFullScreen}
         />
       )}
+      {/* Screen readers use the transport's Play button. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        testID="video-picture"
+        onPress={() => playback.togglePlayback(source)}
+        style={StyleSheet.absoluteFill}
+      />
       <Touchable
         haptic="light"
         aria-label={t('player.enterFullScreen')}

@@ -6,14 +6,14 @@ import { createStylesHook } from '../../theme/useColors';
 import { AppText } from '../AppText';
 import { TagDot } from './TagDot';
 
-type Props = { color?: TagColor; children: ReactNode };
+type Props = { color: TagColor; children: ReactNode };
 
 /** A small label that is not a control. A tappable tag is a `Pill` with a leading `TagDot`. */
 export function TagChip({ color, children }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.chip}>
-      {color && <TagDot color={color} size={7} />}
+      <TagDot color={color} size={7} />
       <AppText variant="caption" numberOfLines={1} style={styles.label}>
         {children}
       </AppText>
@@ -23,7 +23,8 @@ export function TagChip({ color, children }: Props) {
 
 const useStyles = createStylesHook((colors) => ({
   chip: {
-    maxWidth: '100%',
+    flexShrink: 1,
+    minWidth: 56,
     paddingHorizontal: 7,
     paddingVertical: 3,
     borderRadius: 7,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Tag } from '../../clips/Clip';
@@ -29,11 +29,15 @@ export function TagEditorDialog({ tag, otherTags, onSave, onDelete, onClose }: P
   const [name, setName] = useState(tag?.name ?? '');
   const [color, setColor] = useState(tag?.color ?? findLeastUsedColor(otherTags));
   const [problem, setProblem] = useState<TagNameProblem | null>(null);
+  const isSavingRef = useRef(false);
 
   async function saveTag(): Promise<void> {
     const nameProblem = findTagNameProblem(name, otherTags);
     setProblem(nameProblem);
-    if (!nameProblem && (await reportWriteFailure(onSave({ name, color })))) onClose();
+    if (nameProblem || isSavingRef.current) return;
+    isSavingRef.current = true;
+    if (await reportWriteFailure(onSave({ name, color }))) onClose();
+    else isSavingRef.current = false;
   }
 
   return (

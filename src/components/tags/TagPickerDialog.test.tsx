@@ -48,6 +48,18 @@ it('assigns a new tag to the clips', async () => {
   expect(screen.getByRole('checkbox', { name: 'Ideas' })).toBeChecked();
 });
 
+it('creates one tag on a double tap', async () => {
+  const { library } = await openTagPicker();
+  const createTag = jest.spyOn(library, 'createTag');
+  await pressButton('New Tag');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ideas');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Create' }));
+  await pressButton('Create');
+
+  expect(createTag).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   ['BAND', 'You already have a tag with this name.'],
   [' ', 'Enter a name.'],

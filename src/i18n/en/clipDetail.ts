@@ -65,8 +65,6 @@ export const clipDetail = {
     duplicated: 'Clip duplicated',
     shareFailed: 'Couldn’t share this clip',
     duplicateFailed: 'Couldn’t duplicate this clip',
-    deleteTitle: 'Delete “{{title}}”?',
-    deleteMessage: 'Its markers, notes and transcript are deleted too. This can’t be undone.',
   },
   failures: {
     insufficientStorage: 'Free up some space on your phone, then try again.',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useUnloadOnUnmount } from '../../playback/usePlayback';
 import { useRuntime } from '../../RuntimeContext';
 import { AssistantTab } from './assistant/AssistantTab';
 import { ClipHeaderActions } from './ClipHeaderActions';
@@ -16,6 +15,7 @@ import type { ClipTab } from './parseClipParameters';
 import { ClipPlayer } from './player/ClipPlayer';
 import { TranscriptTab } from './transcript/TranscriptTab';
 import { useClipActions } from './useClipActions';
+import { useUnloadOnClose } from './useUnloadOnClose';
 import { useIsAssistantVisible } from '../../assistant/useIsAssistantVisible';
 import type { Clip } from '../../clips/Clip';
 import { Banner } from '../../components/Banner';
@@ -37,7 +37,7 @@ export function ClipDetail({ clip, startMs, initialTab }: Props) {
   const [isEditingTitle, setIsEditingTitle] = useState(false);
   const [isEditingNotes, setIsEditingNotes] = useState(false);
   const actions = useClipActions(clip, isFileMissing);
-  useUnloadOnUnmount(clip.id);
+  useUnloadOnClose(clip.id);
 
   const tabs: ClipTab[] = useIsAssistantVisible()
     ? ['details', 'transcript', 'assistant']
@@ -52,6 +52,12 @@ export function ClipDetail({ clip, startMs, initialTab }: Props) {
     tab,
     isTypingNotes,
   });
+
+  function selectTab(selectedTab: ClipTab): void {
+    // The title's keyboard would cover the tab.
+    Keyboard.dismiss();
+    setRequestedTab(selectedTab);
+  }
 
   const headerActions = isTypingNotes ? (
     <GlassButton label={t('common:done')} onPress={Keyboard.dismiss} />
@@ -79,7 +85,7 @@ export function ClipDetail({ clip, startMs, initialTab }: Props) {
           label={t('tabs.label')}
           segments={tabs.map((value) => ({ value, label: t(`tabs.${value}`) }))}
           selectedValue={tab}
-          onSelect={setRequestedTab}
+          onSelect={selectTab}
           style={styles.tabs}
         />
       )}

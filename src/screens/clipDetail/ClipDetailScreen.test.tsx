@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import { DETAIL_CLIP_ID, renderClipDetail } from '../../../test/helpers/renderClipDetail';
 import { getClipPath } from '../../storage/paths';
-import { pressButton } from '../../../test/helpers/userActions';
+import { pressButton, pressControl } from '../../../test/helpers/userActions';
 
 async function typeTitle(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Title'), text);
@@ -66,6 +68,27 @@ describe('title', () => {
     expect(await readClip()).toMatchObject({ title: 'Test clip' });
   });
 
+  it('is edited from its previous value after it was left blank', async () => {
+    await renderClipDetail();
+    await pressButton('Test clip, rename');
+    await typeTitle('');
+    fireEvent(screen.getByLabelText('Title'), 'blur');
+
+    await pressButton('Test clip, rename');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Test clip');
+  });
+
+  it('loses the keyboard when a tab is selected', async () => {
+    await renderClipDetail();
+    await pressButton('Test clip, rename');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressControl('tab', 'Transcript');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
   it('follows a change from elsewhere after an edit', async () => {
     const { runtime, clip } = await renderClipDetail();
     await pressButton('Test clip, rename');
@@ -99,6 +122,19 @@ describe('actions', () => {
     expect(getPathname()).toBe(expectedPathname);
   });
 
+  it('opens one Editor on a double tap', async () => {
+    const { getPathname } = await renderClipDetail({ isPremium: true });
+    const editButton = screen.getByRole('button', { name: 'Edit' });
+    fireEvent.press(editButton);
+    fireEvent.press(editButton);
+    await flushUpdates();
+
+    act(() => router.back());
+    await flushUpdates();
+
+    expect(getPathname()).toBe(`/clip/${DETAIL_CLIP_ID}`);
+  });
+
   it('shares the file under its title from the More menu', async () => {
     const { services } = await renderClipDetail();
     const shareFile = jest.spyOn(services.shareSheet, 'shareFile');
@@ -119,6 +155,25 @@ describe('actions', () => {
     await pressButton('View');
 
     expect(screen.getByRole('button', { name: 'Test clip copy, rename' })).toBeOnTheScreen();
+  });
+
+  it('makes one duplicate on a double tap', async () => {
+    const { runtime } = await renderClipDetail();
+
+    await pressButton('Duplicate');
+    await pressButton('Duplicate');
+
+    expect(await runtime.clips.countClips()).toBe(2);
+  });
+
+  it('makes another duplicate on a later tap', async () => {
+    const { runtime } = await renderClipDetail();
+    await pressButton('Duplicate');
+    await flushUpdates(1000);
+
+    await pressButton('Duplicate');
+
+    expect(await runtime.clips.countClips()).toBe(3);
   });
 
   it('explains a duplication that does not fit', async () => {

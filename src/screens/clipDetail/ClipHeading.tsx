@@ -44,6 +44,7 @@ export function ClipHeading({ clip, lineCount, isEditing, onEditingChange }: Pro
 
   function finishEditing(): void {
     onEditingChange(false);
+    if (text !== title) changeText(title);
     void flushText();
   }
 

@@ -31,3 +31,9 @@ it('keeps only the transport above the notes on a small phone', () => {
     waveformHeight: 0,
   });
 });
+
+it('gives the picture a third of a tablet’s height', () => {
+  const tablet = { ...PHONE, windowWidth: 820, windowHeight: 1170 };
+
+  expect(getClipLayout({ ...tablet, clipType: 'video' }).videoHeight).toBe(390);
+});

@@ -4,7 +4,8 @@ import { SCREEN_PADDING } from '../../theme/tokens';
 
 /** Below this window height, in points at the default text size, the tabs need the toolbar's room. */
 const COMPACT_HEIGHT = 700;
-const MAXIMUM_VIDEO_HEIGHT_FRACTION = 0.25;
+/** From this height on, in the same unit, the player can grow without crowding the tabs. */
+const TALL_HEIGHT = 1000;
 const VIDEO_ASPECT_RATIO = 16 / 9;
 
 type LayoutInput = {
@@ -31,18 +32,21 @@ export type ClipLayout = {
 export function getClipLayout(input: LayoutInput): ClipLayout {
   const { windowWidth, windowHeight, fontScale, clipType, tab, isTypingNotes } = input;
   // The fixed parts are mostly not text, so they grow by about a quarter of the text scale.
-  const isCompact = windowHeight / (1 + (fontScale - 1) / 4) < COMPACT_HEIGHT;
+  const scaledHeight = windowHeight / (1 + (fontScale - 1) / 4);
+  const isCompact = scaledHeight < COMPACT_HEIGHT;
+  const isTall = scaledHeight >= TALL_HEIGHT;
   const isVideoVisible =
     clipType === 'video' && !isTypingNotes && (!isCompact || tab === 'details');
 
   const videoHeight = Math.min(
     (windowWidth - 2 * SCREEN_PADDING) / VIDEO_ASPECT_RATIO,
-    windowHeight * MAXIMUM_VIDEO_HEIGHT_FRACTION,
+    windowHeight / (isTall ? 3 : 4),
   );
 
   function getWaveformHeight(): number {
     if (isTypingNotes) return isCompact ? 0 : 56;
     if (isVideoVisible) return 44;
+    if (isTall) return 180;
     return isCompact ? 60 : 112;
   }
 

@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { closeClipSheet } from './ClipSheet';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { useClipDeletion } from '../library/useClipDeletion';
 import type { Clip } from '../../clips/Clip';
-import { useDialogs } from '../../components/dialogs/useDialogs';
 import { ICONS, type IconSymbol } from '../../components/icons';
-import { reportWriteFailure, showToast } from '../../components/toast/showToast';
+import { showToast } from '../../components/toast/showToast';
 import { usePremiumGate } from '../../components/usePremiumGate';
 import { MediaError } from '../../media/MediaEngine';
 import { useRuntime } from '../../RuntimeContext';
@@ -26,7 +27,8 @@ export type ClipAction = {
 export function useClipActions(clip: Clip, isFileMissing: boolean): ClipAction[] {
   const { t } = useTranslation(['clipDetail', 'common']);
   const { clips, playback } = useRuntime();
-  const dialogs = useDialogs();
+  // Closing first keeps "Clip not found" from appearing during the sheet's animation.
+  const deleteIfConfirmed = useClipDeletion({ onConfirm: closeClipSheet });
   const editorGate = usePremiumGate('editor');
 
   function showFailure(title: string, error: unknown): void {
@@ -45,27 +47,17 @@ export function useClipActions(clip: Clip, isFileMissing: boolean): ClipAction[]
         tone: 'success',
         title: t('actions.duplicated'),
         message: copy.title,
-        action: { label: t('common:view'), onPress: () => router.push(`/clip/${copy.id}`) },
+        action: { label: t('common:view'), onPress: () => router.navigate(`/clip/${copy.id}`) },
       }),
     onError: (error) => showFailure(t('actions.duplicateFailed'), error),
   });
 
+  const shareClip = useDoubleTapGuard(sharing.mutate);
+  const duplicateClip = useDoubleTapGuard(duplication.mutate);
+
   function openEditor(): void {
     playback.pausePlayback();
-    editorGate.runWhenUnlocked(() => router.push(`/editor/${clip.id}`));
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('actions.deleteTitle', { title: clip.title }),
-      message: t('actions.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    // Closing first keeps "Clip not found" from appearing during the sheet's animation.
-    closeClipSheet();
-    await reportWriteFailure(clips.deleteClips([clip.id]));
+    editorGate.runWhenUnlocked(() => router.navigate(`/editor/${clip.id}`));
   }
 
   return [
@@ -79,21 +71,21 @@ export function useClipActions(clip: Clip, isFileMissing: boolean): ClipAction[]
     {
       label: t('actions.share'),
       icon: ICONS.share,
-      runAction: () => sharing.mutate(),
+      runAction: shareClip,
       isDisabled: isFileMissing,
       isBusy: sharing.isPending,
     },
     {
       label: t('actions.duplicate'),
       icon: ICONS.duplicate,
-      runAction: () => duplication.mutate(),
+      runAction: duplicateClip,
       isDisabled: isFileMissing,
       isBusy: duplication.isPending,
     },
     {
       label: t('common:delete'),
       icon: ICONS.delete,
-      runAction: () => void confirmDeletion(),
+      runAction: () => void deleteIfConfirmed([clip]),
       isDestructive: true,
     },
   ];

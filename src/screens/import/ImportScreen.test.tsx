@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeAudio } from '../../../dev/fakes/media/fakeMediaFiles';
-import { renderLibrary } from '../../../test/helpers/libraryScreen';
+import { listClipTitles, renderLibrary, searchClips } from '../../../test/helpers/libraryScreen';
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import { pressButton } from '../../../test/helpers/userActions';
 
@@ -23,6 +24,28 @@ it('shows a result for each file', async () => {
 
   expect(screen.getByText('Audio · 0:03 · 49 KB')).toBeOnTheScreen();
   expect(screen.getByText('Unsupported file')).toBeOnTheScreen();
+});
+
+it('announces the result to a screen reader', async () => {
+  const { releaseStage } = await startPausedImport();
+
+  releaseStage();
+  await flushUpdates();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '1 clip imported. 1 file couldn’t be imported.',
+  );
+});
+
+it('clears a search that would hide the imported clips', async () => {
+  const { services } = await renderLibrary([{ title: 'Talk' }]);
+  await searchClips('talk');
+  services.filePicker.selectFiles(FILES);
+  await pressButton('Import files');
+
+  await pressButton('Done');
+
+  expect(listClipTitles()).toEqual(['Good', 'Talk']);
 });
 
 it('stays in the Library when the picker is cancelled', async () => {

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { formatImportProgress } from './formatImportProgress';
 import type { ImportCounts } from '../../clips/importing/ImportItem';
@@ -26,13 +27,21 @@ export function ImportSummary({ counts }: Props) {
       : t('import.originalsMessage');
   }
 
+  const title = getTitle();
+  const message = getMessage();
+  // iOS has no live regions.
+  const announcement = pendingCount > 0 ? title : `${title}. ${message}`;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <View style={styles.summary}>
       <AppText role="heading" aria-level={2} variant="title">
-        {getTitle()}
+        {title}
       </AppText>
       <AppText variant="callout" color="secondaryLabelColor">
-        {getMessage()}
+        {message}
       </AppText>
     </View>
   );

@@ -5,12 +5,14 @@ import { showToast } from '../../components/toast/showToast';
 import { useRuntime } from '../../RuntimeContext';
 
 /** Returns a function that opens the system picker, and then the Import sheet for a selection. */
-export function useImportPicker(): () => Promise<void> {
+export function useImportPicker(onFilesPicked?: () => void): () => Promise<void> {
   const { t } = useTranslation('library');
   const { importer } = useRuntime().clips;
   return async () => {
     try {
-      if (await importer.pickFiles()) router.navigate('/import');
+      if (!(await importer.pickFiles())) return;
+      onFilesPicked?.();
+      router.navigate('/import');
     } catch {
       showToast({
         tone: 'error',

@@ -7,6 +7,7 @@ import { ClipRow } from './ClipRow';
 import { createListEntries, type ListEntry } from './createListEntries';
 import { SELECTION_BAR_HEIGHT } from './SelectionBar';
 import type { ClipSelection } from './useClipSelection';
+import { useScrollToPlayer } from './useScrollToPlayer';
 import { useToday } from './useToday';
 import { useTags } from '../../clips/clipQueries';
 import type { ClipFilter, ClipListItem } from '../../clips/search/readClipPage';
@@ -35,6 +36,7 @@ export function ClipList({ items, filter, selection, hasMoreItems, onEndReached 
   const paddingBottom = Math.max(barsHeight, useKeyboardHeight()) + 8;
 
   useScrollToTop(listRef);
+  useScrollToPlayer(listRef, entries, paddingBottom);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter.query, filter.isFavorite, filter.type, filter.tagId]);

@@ -44,9 +44,10 @@ export const ClipRow = memo(function ClipRow({
   const { clips, playback } = useRuntime();
   const deleteIfConfirmed = useClipDeletion();
   const { clip, spokenMatch } = item;
-  const isLoaded = useStore(
+  // A video stays expanded at its end, since it can be in full screen.
+  const isExpanded = useStore(
     playback.store,
-    ({ source, status }) => source?.id === clip.id && status !== 'ended',
+    ({ source, status }) => source?.id === clip.id && (status !== 'ended' || clip.type === 'video'),
   );
   const description = describeClipItem(item, allTags, clips.isFileMissing(clip));
   const { excerpt, isFileMissing } = description;
@@ -62,6 +63,8 @@ export const ClipRow = memo(function ClipRow({
   }
 
   function toggleSelected(): void {
+    // The search field's keyboard would cover the selection's actions.
+    Keyboard.dismiss();
     playHaptic('selection');
     onToggleSelected(clip.id);
   }
@@ -111,12 +114,12 @@ export const ClipRow = memo(function ClipRow({
         {!isSelecting && !isFileMissing && (
           <PlayButton
             clip={clip}
-            startMs={isLoaded ? undefined : spokenMatch?.startMs}
+            startMs={isExpanded ? undefined : spokenMatch?.startMs}
             style={styles.playButton}
           />
         )}
       </SwipeToDelete>
-      {isLoaded && !isSelecting && !isFileMissing && <InlinePlayer clip={clip} />}
+      {isExpanded && !isSelecting && !isFileMissing && <InlinePlayer clip={clip} />}
       <View style={styles.divider} />
     </View>
   );

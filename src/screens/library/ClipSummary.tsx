@@ -32,13 +32,19 @@ export function ClipSummary({ description, isFavorite }: Props) {
         >
           {isFileMissing ? t('row.missingFile') : details}
         </AppText>
-        {tags.slice(0, VISIBLE_TAG_COUNT).map(({ id, name, color }) => (
-          <TagChip key={id} color={color}>
-            <HighlightedSpans {...name} />
-          </TagChip>
-        ))}
-        {hiddenTagCount > 0 && (
-          <TagChip>{t('row.hiddenTagCount', { count: hiddenTagCount })}</TagChip>
+        {tags.length > 0 && (
+          <View style={styles.tags}>
+            {tags.slice(0, VISIBLE_TAG_COUNT).map(({ id, name, color }) => (
+              <TagChip key={id} color={color}>
+                <HighlightedSpans {...name} />
+              </TagChip>
+            ))}
+            {hiddenTagCount > 0 && (
+              <AppText variant="caption" color="secondaryLabelColor" style={styles.hiddenTagCount}>
+                {t('row.hiddenTagCount', { count: hiddenTagCount })}
+              </AppText>
+            )}
+          </View>
         )}
       </View>
     </View>
@@ -48,7 +54,7 @@ export function ClipSummary({ description, isFavorite }: Props) {
 const styles = StyleSheet.create({
   summary: { flex: 1, justifyContent: 'center', gap: 3 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   detailsRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -56,4 +62,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
     rowGap: 4,
   },
+  tags: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  hiddenTagCount: { flexShrink: 0 },
 });

@@ -5,6 +5,7 @@ import type { Clip } from '../../clips/Clip';
 import { useClipPeaks, useMarkers } from '../../clips/clipQueries';
 import { PlaybackFailureBanner } from '../../components/player/PlaybackFailureBanner';
 import { PlaybackTimeLabels } from '../../components/player/PlaybackTimeLabels';
+import { PlaybackTransport } from '../../components/player/PlaybackTransport';
 import { PlaybackWaveform } from '../../components/player/PlaybackWaveform';
 import { SpeakerHint } from '../../components/player/SpeakerHint';
 import { VideoFrame } from '../../components/player/VideoFrame';
@@ -43,7 +44,12 @@ export function InlinePlayer({ clip }: Props) {
           height={isVideo ? 44 : 64}
           style={styles.waveform}
         />
-        <PlaybackTimeLabels source={source} />
+        <View style={styles.transport}>
+          <View style={StyleSheet.absoluteFill}>
+            <PlaybackTimeLabels source={source} />
+          </View>
+          <PlaybackTransport source={source} />
+        </View>
       </View>
       <PlaybackFailureBanner source={source} />
       <SpeakerHint />
@@ -54,5 +60,6 @@ export function InlinePlayer({ clip }: Props) {
 const styles = StyleSheet.create({
   player: { paddingHorizontal: SCREEN_PADDING, paddingTop: 3, paddingBottom: 10, gap: 10 },
   videoArea: { aspectRatio: 16 / 9 },
+  transport: { paddingTop: 4, marginBottom: -6 },
   waveform: { borderRadius: 8 },
 });

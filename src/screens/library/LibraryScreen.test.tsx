@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { addTestClip } from '../../../test/helpers/addTestClip';
 import { createSegments } from '../../../test/helpers/createSegments';
@@ -167,6 +168,35 @@ describe('inline playback', () => {
     ]);
   });
 
+  it('continues after Clip Detail is opened and closed', async () => {
+    const { services } = await renderLibrary([TALK]);
+    await pressButton('Play Talk');
+    await pressElement(getClipRow('Talk'));
+
+    await pressButton('Close');
+
+    expect(services.getLatestPlayer()).toMatchObject({ isPlaying: true, isReleased: false });
+  });
+
+  it('keeps a video in full screen when it ends', async () => {
+    const { services } = await renderLibrary([{ title: 'Drill', type: 'video' }]);
+    await pressButton('Play Drill');
+    await pressButton('Full screen');
+
+    act(() => services.getLatestPlayer().emitEvent({ type: 'ended' }));
+
+    expect(screen.getByTestId('full-screen-video')).toBeOnTheScreen();
+  });
+
+  it('skips forward', async () => {
+    const { services } = await renderLibrary([TALK]);
+    await pressButton('Play Talk');
+
+    await pressButton('Forward 10 seconds');
+
+    expect(services.getLatestPlayer().positionMs).toBe(10_000);
+  });
+
   it('pauses from the same button', async () => {
     const { services } = await renderLibrary([TALK]);
     await pressButton('Play Talk');
@@ -209,6 +239,16 @@ describe('Select mode', () => {
     await flushUpdates();
 
     expect(screen.getByText('1 Selected')).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard, which would cover its actions', async () => {
+    await renderLibrary([TALK]);
+    await pressButton('Select');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressElement(getClipRow('Talk'));
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('makes every selected clip a favorite', async () => {

@@ -24,8 +24,13 @@ export function LibraryScreen() {
   const clipList = useClipList(filter);
   const clipCount = useClipCount();
   const selection = useClipSelection(clipList.data);
-  const openImportPicker = useImportPicker();
+  const openImportPicker = useImportPicker(showAllClips);
   const hasClips = Boolean(clipCount.data);
+
+  function showAllClips(): void {
+    setQuery('');
+    setChipFilter({});
+  }
 
   function getTitle(): string {
     if (!selection.isActive) return t('title');

@@ -5,13 +5,18 @@ import { useDialogs } from '../../components/dialogs/useDialogs';
 import { reportWriteFailure } from '../../components/toast/showToast';
 import { useRuntime } from '../../RuntimeContext';
 
+type Options = {
+  /** Called before the clips are deleted. */
+  onConfirm?: () => void;
+};
+
 /** Returns a function that asks for confirmation, and resolves with whether it deleted the clips. */
-export function useClipDeletion(): (clipsToDelete: readonly Clip[]) => Promise<boolean> {
+export function useClipDeletion({ onConfirm }: Options = {}) {
   const { t } = useTranslation(['library', 'common']);
   const { clips } = useRuntime();
   const dialogs = useDialogs();
 
-  return async (clipsToDelete) => {
+  return async (clipsToDelete: readonly Clip[]): Promise<boolean> => {
     const count = clipsToDelete.length;
     const isConfirmed = await dialogs.confirmAction({
       title:
@@ -22,6 +27,8 @@ export function useClipDeletion(): (clipsToDelete: readonly Clip[]) => Promise<b
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    return isConfirmed && reportWriteFailure(clips.deleteClips(clipsToDelete.map(({ id }) => id)));
+    if (!isConfirmed) return false;
+    onConfirm?.();
+    return reportWriteFailure(clips.deleteClips(clipsToDelete.map(({ id }) => id)));
   };
 }

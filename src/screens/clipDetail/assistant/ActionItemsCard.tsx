@@ -1,23 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ResultCard } from './ResultCard';
 import type { ActionItem, AssistantSource } from '../../../clips/Clip';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { ICONS } from '../../../components/icons';
+import { Checkmark } from '../../../components/Checkmark';
 import { reportWriteFailure } from '../../../components/toast/showToast';
 import { Touchable } from '../../../components/Touchable';
 import { useRuntime } from '../../../RuntimeContext';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
-import { createStylesHook } from '../../../theme/useColors';
 
 type Props = { items: ActionItem[]; source: AssistantSource };
 
 export function ActionItemsCard({ items, source }: Props) {
   const { t } = useTranslation('assistant');
   const { clips } = useRuntime();
-  const styles = useStyles();
   return (
     <ResultCard task="actionItems" source={source}>
       {items.length === 0 ? (
@@ -33,9 +30,7 @@ export function ActionItemsCard({ items, source }: Props) {
               onPress={() => void reportWriteFailure(clips.setActionItemDone(id, !done))}
               style={styles.item}
             >
-              <View style={[styles.checkbox, done && styles.checkedCheckbox]}>
-                {done && <Icon symbol={ICONS.check} size={14} color="inverseLabelColor" />}
-              </View>
+              <Checkmark state={done} />
               <AppText
                 variant="callout"
                 color={done ? 'secondaryLabelColor' : 'primaryLabelColor'}
@@ -51,7 +46,7 @@ export function ActionItemsCard({ items, source }: Props) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   // The touch target of the last row already pads the card.
   items: { marginBottom: -8 },
   item: {
@@ -61,15 +56,5 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 12,
   },
-  checkbox: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
-    borderWidth: 1.5,
-    borderColor: colors.secondaryLabelColor,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  checkedCheckbox: { borderColor: colors.tintColor, backgroundColor: colors.tintColor },
   text: { flex: 1 },
-}));
+});

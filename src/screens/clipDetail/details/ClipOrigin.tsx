@@ -22,7 +22,7 @@ export function ClipOrigin({ clip }: Props) {
   if (original) {
     const openOriginal = () => {
       playback.pausePlayback();
-      router.push(`/clip/${original.id}`);
+      router.navigate(`/clip/${original.id}`);
     };
     return (
       <Touchable role="link" haptic="light" onPress={openOriginal} style={styles.row}>

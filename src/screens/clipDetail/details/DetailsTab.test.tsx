@@ -69,6 +69,15 @@ describe('markers', () => {
     expect(await runtime.clips.listMarkers(clip.id)).toMatchObject([{ offsetMs: 14_500 }]);
   });
 
+  it('adds one on a double tap', async () => {
+    const { runtime, clip } = await renderClipDetail();
+
+    await pressButton('Add marker at 0:00');
+    await pressButton('Add marker at 0:00');
+
+    expect(await runtime.clips.listMarkers(clip.id)).toHaveLength(1);
+  });
+
   it('seeks to one', async () => {
     const { services } = await renderClipDetail({ clip: MARKED_CLIP });
 

@@ -16,6 +16,7 @@ import { usePlaybackPositionMs } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useColors';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 
 type Props = { clip: Clip; isFileMissing: boolean };
 
@@ -71,11 +72,11 @@ function AddMarkerButton({ clipId }: { clipId: string }) {
   const styles = useStyles();
   const time = formatPosition(usePlaybackPositionMs(clipId, 1000));
 
-  function addMarker(): void {
+  const addMarker = useDoubleTapGuard(() => {
     const { positionMs } = selectSourceState(playback.store.getState(), clipId);
     const marker = { offsetMs: positionMs, label: t('markers.defaultLabel') };
     void reportWriteFailure(clips.addMarker(clipId, marker));
-  }
+  });
 
   return (
     <View style={styles.row}>

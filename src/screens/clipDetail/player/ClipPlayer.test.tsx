@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { flushUpdates } from '../../../../test/helpers/renderApp';
@@ -6,7 +7,7 @@ import { renderClipDetail } from '../../../../test/helpers/renderClipDetail';
 import { pressButton, pressControl } from '../../../../test/helpers/userActions';
 
 function getWaveform() {
-  return screen.getByRole('slider', { name: 'Playback position' });
+  return screen.getByRole('adjustable', { name: 'Playback position' });
 }
 
 it('shows the elapsed and remaining time of the playing clip', async () => {
@@ -108,4 +109,25 @@ it('plays a video in full screen', async () => {
 
   expect(screen.getByTestId('full-screen-video')).toBeOnTheScreen();
   expect(services.getLatestPlayer()).toMatchObject({ type: 'video', isPlaying: true });
+});
+
+it('plays a video when its picture is tapped', async () => {
+  const { services } = await renderClipDetail({ clip: { type: 'video' } });
+
+  fireEvent.press(screen.getByTestId('video-picture', { includeHiddenElements: true }));
+  await flushUpdates();
+
+  expect(services.getLatestPlayer().isPlaying).toBe(true);
+});
+
+it('stays in full screen when the window rotates', async () => {
+  const portraitWindow = Dimensions.get('window');
+  await renderClipDetail({ clip: { type: 'video' }, query: '?tab=transcript' });
+  await pressButton('Full screen');
+
+  act(() => Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }));
+  const videoView = screen.queryByTestId('full-screen-video', { includeHiddenElements: true });
+  act(() => Dimensions.set({ window: portraitWindow }));
+
+  expect(videoView).not.toBeNull();
 });

@@ -32,12 +32,15 @@ export function ClipPlayer({ clip, startMs, layout }: Props) {
 
   return (
     <View style={styles.player}>
-      {videoHeight > 0 && (
-        <VideoFrame
-          source={source}
-          thumbnailPath={clip.thumbnailPath}
-          style={[styles.video, { height: videoHeight }]}
-        />
+      {clip.type === 'video' && (
+        // Stays mounted at a height of 0: rotating in full screen can select the compact layout.
+        <View aria-hidden={videoHeight === 0} style={videoHeight > 0 && styles.video}>
+          <VideoFrame
+            source={source}
+            thumbnailPath={clip.thumbnailPath}
+            style={{ height: videoHeight }}
+          />
+        </View>
       )}
       {waveformHeight > 0 && (
         <>
