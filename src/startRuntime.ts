@@ -16,18 +16,14 @@ import { loadSettings } from './settings/loadSettings';
 import { createQueryClient } from './storage/createQueryClient';
 import { createDatabase } from './storage/Database';
 import { migrateDatabase } from './storage/migrateDatabase';
-import { TEMPORARY_DIRECTORY } from './storage/paths';
 import { startTranscription } from './transcription/startTranscription';
+import { prepareDirectories } from './prepareDirectories';
 
 /** The long-lived objects of the app. They exist outside React, which Android can remount. */
 export type Runtime = Awaited<ReturnType<typeof startRuntime>>;
 
 export async function startRuntime(services: Services) {
-  const { fileStore, audioSession } = services;
-  fileStore.deletePath(TEMPORARY_DIRECTORY);
-  fileStore.createDirectory(TEMPORARY_DIRECTORY);
-  audioSession.excludeFromBackup(fileStore.getUri(TEMPORARY_DIRECTORY));
-
+  prepareDirectories(services);
   const connection = await services.openSqlConnection();
   await migrateDatabase(connection);
   const database = createDatabase(connection);
@@ -39,20 +35,25 @@ export async function startRuntime(services: Services) {
     settings: await loadSettings(database, services.deviceLanguage),
     onboarding: await loadOnboarding(services.flagStore),
     entitlement: await loadEntitlement(database),
-    permissions: await startPermissions(services.permissionService, services.appLifecycle),
   };
-  const purchases = startPurchases(core);
   const clips = await startClipLibrary(core);
   const playback = await startPlayback({ ...core, clips });
-  const transcription = await startTranscription({ ...core, clips });
-  const assistant = await startAssistant({ ...core, clips, transcription });
   const recording = await startRecording({ ...core, clips, playback });
-  const commands = createCommands({ ...core, recording });
-  const remoteControl = await startRemoteControl({ ...core, recording, commands });
+
+  // A failed start is retried on the same services. So nothing subscribes to a service before the
+  // last read of `startRecording`, and nothing from here on rejects.
+  const permissions = await startPermissions(services.permissionService, services.appLifecycle);
+  const purchases = startPurchases(core);
+  const transcription = await startTranscription({ ...core, clips, permissions });
+  const assistant = startAssistant({ ...core, clips, transcription });
+  const commands = createCommands({ ...core, permissions, recording });
+  services.appLifecycle.addStateListener(clips.deleteExpiredCopies);
+  const remoteControl = startRemoteControl({ ...core, recording, commands });
   startWatchControl({ services, recording, remoteControl });
 
   return {
     ...core,
+    permissions,
     purchases,
     clips,
     playback,

@@ -1,5 +1,6 @@
-import type { FileEntry, FileStore } from '../../src/storage/FileStore';
+import type { FileStore } from '../../src/storage/FileStore';
 import { createEmitter, type Unsubscribe } from '../../src/utils/createEmitter';
+import { sumValues } from '../../src/media/planDuration';
 
 const URI_PREFIX = 'memory:///';
 
@@ -66,23 +67,21 @@ export function createMemoryFileStore(): MemoryFileStore {
     appendBytes(path, bytes);
   }
 
-  function listDirectory(path: string): FileEntry[] {
-    const entries = new Map<string, FileEntry>();
-    for (const [filePath, { sizeBytes }] of files) {
-      if (!filePath.startsWith(`${path}/`)) continue;
-      const [name, ...descendantNames] = filePath.slice(path.length + 1).split('/');
-      entries.set(name, {
-        name,
-        isDirectory: descendantNames.length > 0,
-        sizeBytes: sizeBytes + (entries.get(name)?.sizeBytes ?? 0),
-      });
-    }
-    return [...entries.values()];
+  function listFiles(directory: string): [path: string, file: StoredFile][] {
+    return [...files].filter(([path]) => path.startsWith(`${directory}/`));
+  }
+
+  function listDirectory(directory: string): string[] {
+    const names = listFiles(directory).map(
+      ([path]) => path.slice(directory.length + 1).split('/')[0],
+    );
+    return [...new Set(names)];
   }
 
   return {
     getUri: (path) => URI_PREFIX + path,
     getFileSize: (path) => files.get(path)?.sizeBytes ?? null,
+    getDirectorySize: (path) => sumValues(listFiles(path).map(([, file]) => file.sizeBytes)),
     listDirectory,
     // A directory exists implicitly while it contains a file.
     createDirectory: () => undefined,

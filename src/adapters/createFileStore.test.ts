@@ -39,9 +39,8 @@ test('replaces the destination of a move', async () => {
 
   await fileStore.moveFile('root/source.bin', 'root/destination.bin');
 
-  expect(fileStore.listDirectory('root')).toEqual([
-    { name: 'destination.bin', isDirectory: false, sizeBytes: 3 },
-  ]);
+  expect(fileStore.listDirectory('root')).toEqual(['destination.bin']);
+  expect(await readNumbers('root/destination.bin')).toEqual([1, 2, 3]);
 });
 
 test('deletes a directory with its content', () => {

@@ -33,14 +33,13 @@ export function createFileStore(): FileStore {
       const file = getFile(path);
       return file.exists ? file.size : null;
     },
+    getDirectorySize: (path) => {
+      const directory = getDirectory(path);
+      return directory.exists ? (directory.size ?? 0) : 0;
+    },
     listDirectory: (path) => {
       const directory = getDirectory(path);
-      if (!directory.exists) return [];
-      return directory.list().map((entry) => ({
-        name: entry.name,
-        isDirectory: entry instanceof Directory,
-        sizeBytes: entry.size ?? 0,
-      }));
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
     },
     createDirectory: (path) => createDirectory(getDirectory(path)),
     readBytes: (path) => getFile(path).bytes(),

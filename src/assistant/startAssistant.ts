@@ -24,7 +24,7 @@ export type ClipAssistantState = {
 
 export type AssistantFailure = { task: AssistantTask; code: AssistantErrorCode };
 
-export async function startAssistant(dependencies: Dependencies) {
+export function startAssistant(dependencies: Dependencies) {
   const { services, clips, transcription } = dependencies;
   const capabilities = monitorCapabilities(services);
   const executeTask = createTaskRunner(dependencies, capabilities);

@@ -1,25 +1,27 @@
 import type { ClipDependencies } from './ClipDependencies';
 import { CLIP_TABLES, JSON_LIST_SQL } from './clipRows';
 import { createEmitter } from '../utils/createEmitter';
+import { runRowDeletion } from '../storage/freeSpace';
+import { tryDeletePath } from '../storage/tryDeletePath';
+
+/** Both parameters are the JSON list of clip IDs. */
+const CLIP_PATHS_SQL = `
+  SELECT file_path AS path FROM clips WHERE id IN ${JSON_LIST_SQL}
+  UNION ALL
+  SELECT thumbnail_path FROM clips WHERE id IN ${JSON_LIST_SQL} AND thumbnail_path IS NOT NULL`;
 
 export function createClipDeleter({ database, services }: ClipDependencies) {
+  const { fileStore } = services;
   const deletedEmitter = createEmitter<string>();
-
-  function tryDeleteFile(path: string): boolean {
-    try {
-      services.fileStore.deletePath(path);
-      return true;
-    } catch {
-      // The path stays recorded, and the next deletion or launch retries it.
-      return false;
-    }
-  }
 
   async function finishPendingDeletions(): Promise<void> {
     const rows = await database.readRows<{ path: string }>(
       'SELECT path FROM pending_file_deletions',
     );
-    const deletedPaths = rows.map(({ path }) => path).filter(tryDeleteFile);
+    // A path that cannot be deleted stays recorded, and the next deletion or launch retries it.
+    const deletedPaths = rows
+      .map(({ path }) => path)
+      .filter((path) => tryDeletePath(fileStore, path));
     if (deletedPaths.length === 0) return;
     // A full disk must not fail a launch or a finished deletion. The next call removes the rows.
     await database
@@ -32,21 +34,34 @@ export function createClipDeleter({ database, services }: ClipDependencies) {
       .catch(() => undefined);
   }
 
-  /** Deletes the rows and records the files in one transaction, then deletes the files. */
-  async function deleteClips(clipIds: readonly string[]): Promise<void> {
-    const clipIdsJson = JSON.stringify(clipIds);
-    await database.runTransaction(CLIP_TABLES, async (transaction) => {
+  function deleteRows(clipIdsJson: string): Promise<void> {
+    return database.runTransaction(CLIP_TABLES, async (transaction) => {
       await transaction.runStatement(
-        `INSERT OR IGNORE INTO pending_file_deletions (path)
-         SELECT file_path FROM clips WHERE id IN ${JSON_LIST_SQL}
-         UNION ALL
-         SELECT thumbnail_path FROM clips WHERE id IN ${JSON_LIST_SQL} AND thumbnail_path IS NOT NULL`,
+        `INSERT OR IGNORE INTO pending_file_deletions (path) ${CLIP_PATHS_SQL}`,
         [clipIdsJson, clipIdsJson],
       );
       await transaction.runStatement(`DELETE FROM clips WHERE id IN ${JSON_LIST_SQL}`, [
         clipIdsJson,
       ]);
     });
+  }
+
+  async function deleteFiles(clipIdsJson: string): Promise<void> {
+    const rows = await database.readRows<{ path: string }>(CLIP_PATHS_SQL, [
+      clipIdsJson,
+      clipIdsJson,
+    ]);
+    for (const { path } of rows) tryDeletePath(fileStore, path);
+  }
+
+  /** Deletes the rows and records the files in one transaction, then deletes the files. */
+  async function deleteClips(clipIds: readonly string[]): Promise<void> {
+    const clipIdsJson = JSON.stringify(clipIds);
+    await runRowDeletion(
+      fileStore,
+      () => deleteRows(clipIdsJson),
+      () => deleteFiles(clipIdsJson),
+    );
     clipIds.forEach(deletedEmitter.emitEvent);
     await finishPendingDeletions();
   }
@@ -54,7 +69,7 @@ export function createClipDeleter({ database, services }: ClipDependencies) {
   return {
     deleteClips,
     finishPendingDeletions,
-    /** Calls `listener` with the clip's ID after its rows are deleted and before its file is. */
+    /** Calls `listener` with the clip's ID after its rows are deleted. */
     addClipDeletedListener: deletedEmitter.addListener,
   };
 }

@@ -4,6 +4,7 @@ import type { ClipRepository, RelatedWrite } from './ClipRepository';
 import { getExtension, getThumbnailPath } from './fileNames';
 import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
 import { getClipPath } from '../storage/paths';
+import { tryDeletePath } from '../storage/tryDeletePath';
 
 /** A clip without the fields that come from its file. Known `peaks` skip the decoding. */
 export type ClipDraft = Omit<NewClip, 'filePath' | 'sizeBytes' | 'thumbnailPath' | 'peaks'> & {
@@ -21,8 +22,8 @@ export function createClipFileAdder(
   const { fileStore, mediaEngine } = services;
 
   /**
-   * Turns the complete media file at `sourcePath` into a clip: reads its peaks, extracts its
-   * thumbnail, moves it to the clips directory with the same extension, and inserts the rows.
+   * Turns the complete media file at `sourcePath` into a clip: reads its peaks, moves it to the
+   * clips directory with the same extension, extracts its thumbnail, and inserts the rows.
    * After a failure or cancellation, the file and the thumbnail are deleted.
    */
   async function addClipFromFile(
@@ -37,19 +38,19 @@ export function createClipFileAdder(
         throw new MediaError('missingFile', `No file at sourcePath=${sourcePath}`);
       const peaks =
         draft.peaks ?? (await mediaEngine.readPeaks(sourcePath, { signal, onProgress }));
+      await fileStore.moveFile(sourcePath, filePath);
+      // After the move, so that a kill cannot leave a thumbnail without its video.
       const thumbnailPath =
-        draft.type === 'video'
-          ? await tryExtractThumbnail(mediaEngine, sourcePath, draft.id)
-          : null;
+        draft.type === 'video' ? await tryExtractThumbnail(mediaEngine, filePath, draft.id) : null;
       if (signal?.aborted) throw new MediaError('cancelled', `Cancelled: clipId=${draft.id}`);
-      if (sourcePath !== filePath) await fileStore.moveFile(sourcePath, filePath);
       return await insertClip(
         { ...draft, filePath, sizeBytes, thumbnailPath, peaks },
         relatedWrite,
       );
     } catch (error) {
-      for (const path of [sourcePath, filePath, getThumbnailPath(draft.id)])
-        fileStore.deletePath(path);
+      for (const path of [sourcePath, filePath, getThumbnailPath(draft.id)]) {
+        tryDeletePath(fileStore, path);
+      }
       throw error;
     }
   }

@@ -10,6 +10,7 @@ import { i18next } from '../i18n/i18n';
 import { MediaError } from '../media/MediaEngine';
 import { assertFreeSpace } from '../storage/freeSpace';
 import { getTemporaryPath } from '../storage/paths';
+import { tryDeletePath } from '../storage/tryDeletePath';
 
 type Repositories = ClipRepository &
   ClipFileAdder &
@@ -34,8 +35,9 @@ export async function duplicateClip(
     id: createId(),
     title: i18next.t('library:duplicateTitle', { title: original.title }),
     createdAt: new Date().toISOString(),
-    // No transcription runs for the copy, so it must not inherit `pending`.
-    transcriptStatus: original.transcriptStatus === 'done' ? ('done' as const) : undefined,
+    // No transcription runs for the copy, so `pending` yields to the default for its segments.
+    transcriptStatus:
+      original.transcriptStatus === 'pending' ? undefined : original.transcriptStatus,
     peaks: await clips.getPeaks(clipId),
     markers: await clips.listMarkers(clipId),
     transcriptSegments: await clips.listTranscriptSegments(clipId),
@@ -46,6 +48,6 @@ export async function duplicateClip(
     await fileStore.copyFile(original.filePath, copyPath);
     return await clips.addClipFromFile(copyPath, draft);
   } finally {
-    fileStore.deletePath(copyPath);
+    tryDeletePath(fileStore, copyPath);
   }
 }

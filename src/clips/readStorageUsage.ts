@@ -20,9 +20,7 @@ export async function readStorageUsage({
   return {
     audioBytes: getClipBytes('audio'),
     videoBytes: getClipBytes('video'),
-    bufferBytes: fileStore
-      .listDirectory(BUFFER_DIRECTORY)
-      .reduce((totalBytes, entry) => totalBytes + entry.sizeBytes, 0),
+    bufferBytes: fileStore.getDirectorySize(BUFFER_DIRECTORY),
     freeBytes: fileStore.getFreeBytes(),
   };
 }

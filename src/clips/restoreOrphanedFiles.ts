@@ -5,47 +5,51 @@ import { removeExtension } from './fileNames';
 import { i18next } from '../i18n/i18n';
 import { CLIPS_DIRECTORY } from '../storage/paths';
 
-/** Returns the IDs of the clips that pending save jobs will insert. */
-export type ReservedClipIdReader = () => Promise<readonly string[]> | readonly string[];
-
 /**
  * Lists as clips the finished files that have no row, as after a crash between a file's move and
- * its insertion. Deletes nothing. Call it at launch, before any import or export can start.
+ * its insertion. `reservedClipIds` belong to pending saves. Deletes nothing and never rejects.
+ * Call it before a save, import or export can start; they can then run beside it.
  */
 export async function restoreOrphanedFiles(
-  { database, services: { fileStore, mediaEngine } }: ClipDependencies,
-  { insertClip }: ClipRepository,
-  readReservedClipIds: ReservedClipIdReader,
+  dependencies: ClipDependencies,
+  repository: ClipRepository,
+  reservedClipIds: readonly string[],
 ): Promise<void> {
-  // A save replaces its job with a row atomically. Reading files, then jobs, then rows therefore
-  // finds an owner for the file of a save that runs concurrently.
-  const files = fileStore.listDirectory(CLIPS_DIRECTORY);
-  const reservedClipIds = await readReservedClipIds();
+  // After either failure the file stays, and the next launch retries it.
+  const names = await listOrphanedFiles(dependencies).catch(() => []);
+  for (const name of names) {
+    if (reservedClipIds.includes(removeExtension(name))) continue;
+    await restoreFile(dependencies, repository, name).catch(() => undefined);
+  }
+}
+
+async function listOrphanedFiles({ database, services }: ClipDependencies): Promise<string[]> {
+  // Listed before the first await, so that a file that this launch adds is never included.
+  const names = services.fileStore.listDirectory(CLIPS_DIRECTORY);
   const rows = await database.readRows<{ path: string }>(
     'SELECT file_path AS path FROM clips UNION ALL SELECT path FROM pending_file_deletions',
   );
   const knownPaths = new Set(rows.map(({ path }) => path));
+  return names.filter((name) => !knownPaths.has(`${CLIPS_DIRECTORY}/${name}`));
+}
 
-  for (const { name, sizeBytes } of files) {
-    const id = removeExtension(name);
-    const filePath = `${CLIPS_DIRECTORY}/${name}`;
-    if (knownPaths.has(filePath) || reservedClipIds.includes(id)) continue;
-    try {
-      const { type, durationMs } = await mediaEngine.probeFile(filePath);
-      await insertClip({
-        id,
-        title: i18next.t('library:recoveredClip'),
-        type,
-        filePath,
-        durationMs,
-        sizeBytes,
-        origin: 'imported',
-        peaks: await mediaEngine.readPeaks(filePath),
-        thumbnailPath:
-          type === 'video' ? await tryExtractThumbnail(mediaEngine, filePath, id) : null,
-      });
-    } catch {
-      // The file stays, and the next launch retries it.
-    }
-  }
+async function restoreFile(
+  { services: { fileStore, mediaEngine } }: ClipDependencies,
+  { insertClip }: ClipRepository,
+  name: string,
+): Promise<void> {
+  const id = removeExtension(name);
+  const filePath = `${CLIPS_DIRECTORY}/${name}`;
+  const { type, durationMs } = await mediaEngine.probeFile(filePath);
+  await insertClip({
+    id,
+    title: i18next.t('library:recoveredClip'),
+    type,
+    filePath,
+    durationMs,
+    sizeBytes: fileStore.getFileSize(filePath) ?? 0,
+    origin: 'imported',
+    peaks: await mediaEngine.readPeaks(filePath),
+    thumbnailPath: type === 'video' ? await tryExtractThumbnail(mediaEngine, filePath, id) : null,
+  });
 }

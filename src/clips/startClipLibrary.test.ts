@@ -5,6 +5,7 @@ import { createSegments } from '../../test/helpers/createSegments';
 import { createTestServices } from '../../test/helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import { InsufficientStorageError } from '../storage/freeSpace';
+import { flushPromises } from '../../test/helpers/recordingHelpers';
 
 let runtime: TestRuntime;
 
@@ -45,6 +46,18 @@ describe('addClipFromFile', () => {
 
     expect(await runtime.clips.getPeaks('new')).toHaveLength(20);
     expect(runtime.services.mediaEngine.stageCalls).toEqual([]);
+  });
+
+  it('leaves no thumbnail without its video after a kill', async () => {
+    const { moveFile } = runtime.services.fileStore;
+    jest.spyOn(runtime.services.fileStore, 'moveFile').mockImplementation(async (...paths) => {
+      await (paths[1].startsWith('clips/') ? new Promise(() => {}) : moveFile(...paths));
+    });
+
+    void addVideo();
+    await flushPromises();
+
+    expect(runtime.services.fileStore.listDirectory('thumbnails')).toEqual([]);
   });
 
   it('keeps a video whose thumbnail fails', async () => {
@@ -124,6 +137,15 @@ describe('deleteClips', () => {
     expect(runtime.services.fileStore.listAllPaths()).toEqual([]);
   });
 
+  it('keeps the file when the transaction fails and the disk has space', async () => {
+    const clip = await addTestClip(runtime);
+    jest.spyOn(runtime.database, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+    await expect(runtime.clips.deleteClips([clip.id])).rejects.toThrow('SQLITE_IOERR');
+
+    expect(runtime.clips.isFileMissing(clip)).toBe(false);
+  });
+
   it('makes late writes for the clip do nothing', async () => {
     const { id } = await addTestClip(runtime);
     await runtime.clips.deleteClips([id]);
@@ -177,6 +199,13 @@ describe('duplicateClip', () => {
     expect(await runtime.clips.duplicateClip(id)).toMatchObject({ transcriptStatus: 'none' });
   });
 
+  it('does not mark a partial transcript as done', async () => {
+    const transcriptSegments = createSegments('Only the first joined clip');
+    const { id } = await addTestClip(runtime, { transcriptSegments, transcriptStatus: 'none' });
+
+    expect((await runtime.clips.duplicateClip(id)).transcriptStatus).toBe('none');
+  });
+
   it('rejects when storage is low', async () => {
     const { id } = await addTestClip(runtime);
     runtime.services.fileStore.setFreeBytes(10_000_000);
@@ -192,7 +221,7 @@ describe('restoreOrphanedFiles', () => {
       createFakeAudio({ durationMs: 1000 }),
     );
 
-    await runtime.clips.restoreOrphanedFiles(() => []);
+    await runtime.clips.restoreOrphanedFiles([]);
 
     expect(await runtime.clips.listClips()).toMatchObject([
       { title: 'Recovered clip', filePath: 'clips/orphan.m4a', durationMs: 1000 },
@@ -205,7 +234,7 @@ describe('restoreOrphanedFiles', () => {
       createFakeAudio({ durationMs: 1000 }),
     );
 
-    await runtime.clips.restoreOrphanedFiles(() => ['saving']);
+    await runtime.clips.restoreOrphanedFiles(['saving']);
 
     expect(await runtime.clips.listClips()).toEqual([]);
   });
@@ -213,7 +242,7 @@ describe('restoreOrphanedFiles', () => {
   it('keeps a file that it cannot decode', async () => {
     runtime.services.fileStore.writeBytes('clips/damaged.m4a', Uint8Array.of(1));
 
-    await runtime.clips.restoreOrphanedFiles(() => []);
+    await runtime.clips.restoreOrphanedFiles([]);
 
     expect(runtime.services.fileStore.listAllPaths()).toEqual(['clips/damaged.m4a']);
   });

@@ -7,7 +7,7 @@ import { duplicateClip } from './duplicateClip';
 import { createClipImporter } from './importing/createClipImporter';
 import { createMarkerRepository } from './MarkerRepository';
 import { readStorageUsage } from './readStorageUsage';
-import { restoreOrphanedFiles, type ReservedClipIdReader } from './restoreOrphanedFiles';
+import { restoreOrphanedFiles } from './restoreOrphanedFiles';
 import { readClipPage, type ClipCursor, type ClipFilter } from './search/readClipPage';
 import { createClipSharer } from './sharing/createClipSharer';
 import { createTagRepository } from './TagRepository';
@@ -36,8 +36,8 @@ export async function startClipLibrary(dependencies: ClipDependencies) {
     importer: createClipImporter(dependencies, repositories),
     readClipPage: (filter: ClipFilter, cursor: ClipCursor | null = null) =>
       readClipPage(dependencies.database, filter, cursor),
-    restoreOrphanedFiles: (readReservedClipIds: ReservedClipIdReader) =>
-      restoreOrphanedFiles(dependencies, repositories, readReservedClipIds),
+    restoreOrphanedFiles: (reservedClipIds: readonly string[]) =>
+      restoreOrphanedFiles(dependencies, repositories, reservedClipIds),
     duplicateClip: (clipId: string) => duplicateClip(dependencies, repositories, clipId),
     readStorageUsage: () => readStorageUsage(dependencies),
   };

@@ -19,9 +19,10 @@ import {
 } from '../recording/buffer/BufferSnapshot';
 import type { BufferRangeSelector } from '../recording/BufferRangeSelector';
 import type { SaveJob } from '../recording/saving/saveJobRepository';
-import { getFailureReason, type JobOutcome } from '../recording/saving/SaveQueue';
+import { type JobOutcome } from '../recording/saving/SaveQueue';
 import { MAXIMUM_CLIP_SEC, MINIMUM_CLIP_SEC } from '../settings/clipLength';
 import { AUDIO_BIT_RATES } from '../settings/Settings';
+import { isStorageError } from '../media/MediaEngine';
 
 export type SaveOptions = {
   /** Defaults to the default length for the watch, and to the selected length otherwise. */
@@ -91,9 +92,9 @@ export function createSaveCommands(
       };
     } catch (error) {
       recording.storageMonitor.checkFreeSpace();
-      const isStorageError = getFailureReason(error) === 'insufficientStorage';
+
       return reportRefusal(trigger, {
-        status: isStorageError ? 'insufficientStorage' : 'requestFailed',
+        status: isStorageError(error) ? 'insufficientStorage' : 'requestFailed',
       });
     }
   }
@@ -145,9 +146,15 @@ export function createSaveCommands(
     return { status: 'selected' };
   }
 
-  /** Resolves with null when `clipId` is not a failed save. */
-  async function retrySave(clipId: string): Promise<SaveOutcome | null> {
-    const outcome = saveQueue.retryJob(clipId);
+  /**
+   * Resolves with null when `clipId` is not a failed save. With `allowsVideoLoss`, video that cannot
+   * be saved is left out, and the result can be an audio clip.
+   */
+  async function retrySave(
+    clipId: string,
+    { allowsVideoLoss = false } = {},
+  ): Promise<SaveOutcome | null> {
+    const outcome = saveQueue.retryJob(clipId, allowsVideoLoss);
     return outcome && reportOutcome('screen', outcome);
   }
 

@@ -1,6 +1,5 @@
 import type { RecipeIssue } from './validateRecipe';
-import { MediaError } from '../media/MediaEngine';
-import { InsufficientStorageError } from '../storage/freeSpace';
+import { isStorageError, MediaError } from '../media/MediaEngine';
 
 export class EditorLockedError extends Error {
   constructor() {
@@ -20,14 +19,7 @@ export type ExportFailure =
 export function getExportFailure(error: unknown): ExportFailure {
   if (error instanceof EditorLockedError) return 'locked';
   if (error instanceof InvalidRecipeError) return 'invalidRecipe';
-  if (error instanceof InsufficientStorageError) return 'insufficientStorage';
-  if (!(error instanceof MediaError)) return 'failed';
-  switch (error.code) {
-    case 'cancelled':
-    case 'insufficientStorage':
-    case 'missingFile':
-      return error.code;
-    default:
-      return 'failed';
-  }
+  if (isStorageError(error)) return 'insufficientStorage';
+  const code = error instanceof MediaError ? error.code : null;
+  return code === 'cancelled' || code === 'missingFile' ? code : 'failed';
 }

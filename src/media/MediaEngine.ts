@@ -1,4 +1,5 @@
 import type { AudioPlan, RenderPlan } from './RenderPlan';
+import { InsufficientStorageError } from '../storage/freeSpace';
 
 export type MediaInfo = {
   /** Cover art is not video. */
@@ -35,6 +36,14 @@ export class MediaError extends Error {
   ) {
     super(message, options);
   }
+}
+
+/** True for a lack of space, whether the engine or a check before it found it. */
+export function isStorageError(error: unknown): boolean {
+  return (
+    error instanceof InsufficientStorageError ||
+    (error instanceof MediaError && error.code === 'insufficientStorage')
+  );
 }
 
 /**

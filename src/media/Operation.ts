@@ -10,6 +10,7 @@ import { sumValues } from './planDuration';
 import type { FileStore } from '../storage/FileStore';
 import { InsufficientStorageError } from '../storage/freeSpace';
 import { getTemporaryPath } from '../storage/paths';
+import { tryDeletePath } from '../storage/tryDeletePath';
 
 type EngineDependencies = {
   stages: MediaStages;
@@ -98,12 +99,6 @@ export async function runOperation<Result>(
     assertNotCancelled();
     throw toMediaError(error);
   } finally {
-    if (fileCount > 0) fileStore.deletePath(directory);
+    if (fileCount > 0) tryDeletePath(fileStore, directory);
   }
-}
-
-/** Unlike `assertFreeSpace`, requires no reserve: the files are deleted after use. */
-export function assertTemporarySpace(fileStore: FileStore, requiredBytes: number): void {
-  const freeBytes = fileStore.getFreeBytes();
-  if (freeBytes < requiredBytes) throw new InsufficientStorageError(requiredBytes, freeBytes);
 }

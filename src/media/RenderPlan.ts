@@ -27,12 +27,19 @@ export type CameraSegment = {
   endMs: number;
 };
 
+/** Copies the samples of `segments` over the audio of one PCM source. */
+export type RemuxedVideoOutput = {
+  kind: 'remuxedVideo';
+  segments: CameraSegment[];
+  /** Leaves out video that another attempt might keep, instead of failing. */
+  allowsVideoLoss?: boolean;
+};
+
 export type RenderOutput =
   | { kind: 'audio' }
   /** Re-encodes the video of the file sources. */
   | { kind: 'composedVideo' }
-  /** Copies the samples of `segments` over the audio of one PCM source. */
-  | { kind: 'remuxedVideo'; segments: CameraSegment[] };
+  | RemuxedVideoOutput;
 
 export type AudioEffects = {
   speed: number;

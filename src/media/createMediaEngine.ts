@@ -2,7 +2,7 @@ import { selectOutputFormat } from './audioFormat';
 import { estimateAudioBytes } from './estimateOutputBytes';
 import { MediaError, type MediaEngine, type PcmExportOptions } from './MediaEngine';
 import type { MediaStages } from './MediaStages';
-import { assertTemporarySpace, runOperation, type Operation } from './Operation';
+import { runOperation, type Operation } from './Operation';
 import { getPlanDurationMs } from './planDuration';
 import { probeFile, probeSources } from './probeSources';
 import { readPeaks } from './readPeaks';
@@ -18,7 +18,7 @@ import type { AudioPlan, RenderPlan } from './RenderPlan';
 import { renderRemuxedVideo } from './renderRemuxedVideo';
 import { validatePcmExport, validateRenderPlan } from './validatePlan';
 import type { FileStore } from '../storage/FileStore';
-import { assertFreeSpace } from '../storage/freeSpace';
+import { assertFreeSpace, assertTemporarySpace } from '../storage/freeSpace';
 
 function assertOutputIsNotSource(plan: AudioPlan, outputPath: string): void {
   if (plan.sources.some((source) => source.kind === 'file' && source.path === outputPath)) {
@@ -37,7 +37,7 @@ function renderOutput(operation: Operation, plan: ProbedRenderPlan): Promise<str
     case 'composedVideo':
       return renderComposedVideo(operation, plan);
     case 'remuxedVideo':
-      return renderRemuxedVideo(operation, plan, plan.output.segments);
+      return renderRemuxedVideo(operation, plan, plan.output);
   }
 }
 

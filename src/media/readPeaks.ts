@@ -1,8 +1,9 @@
 import { estimatePcmBytes } from './estimateOutputBytes';
-import { assertTemporarySpace, type Operation } from './Operation';
+import { type Operation } from './Operation';
 import { PEAK_INTERVAL_MS } from './peaks';
 import { DURATION_TOLERANCE_MS, probeFile } from './probeSources';
 import type { TimeRange } from './RenderPlan';
+import { assertTemporarySpace } from '../storage/freeSpace';
 
 /** Bounds the temporary file at any duration. A multiple of `PEAK_INTERVAL_MS`. */
 const WINDOW_MS = 120_000;

@@ -1,8 +1,10 @@
-import type { OperationOptions } from './MediaEngine';
+import { MediaError, type MediaErrorCode } from './MediaEngine';
 import { createFakeMediaEngine } from '../../dev/fakes/media/createFakeMediaEngine';
 import { createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
 import { createMemoryFileStore } from '../../dev/fakes/MemoryFileStore';
 import { createRenderPlan } from '../../test/helpers/createRenderPlan';
+
+type SaveOptions = { allowsVideoLoss?: boolean; signal?: AbortSignal };
 
 const LANDSCAPE = { width: 1920, height: 1080 };
 
@@ -22,12 +24,27 @@ function createRecording() {
   fileStore.writeBytes('0.pcm', new Uint8Array(48_000));
   const ranges = [{ path: '0.pcm', startFrame: 0, frameCount: 24_000 }];
   const source = { kind: 'pcm', sampleRate: 8000, channelCount: 1, ranges } as const;
-  const plan = createRenderPlan([source], {}, { kind: 'remuxedVideo', segments });
+  const saveClip = ({ allowsVideoLoss = false, signal }: SaveOptions = {}) =>
+    engine.renderClip(
+      createRenderPlan([source], {}, { kind: 'remuxedVideo', segments, allowsVideoLoss }),
+      'clip.mp4',
+      { signal },
+    );
   return {
     fileStore,
     engine,
     writeSegment,
-    saveClip: (options?: OperationOptions) => engine.renderClip(plan, 'clip.mp4', options),
+    saveClip,
+    /** The segments still pass the probe. */
+    damageSamples: (damagedPaths: string[], code: MediaErrorCode = 'failed') => {
+      const { remuxVideo } = engine.stages;
+      engine.stages.remuxVideo = async (request, options) => {
+        if (!request.segments.some(({ path }) => damagedPaths.includes(path))) {
+          return remuxVideo(request, options);
+        }
+        throw new MediaError(code, 'Injected sample failure');
+      };
+    },
     getRemuxedPaths: () =>
       engine
         .getStageRequests('remuxVideo')
@@ -63,6 +80,40 @@ it('fails instead of dropping a segment whose probe fails for another reason', a
   await expect(saveClip()).rejects.toMatchObject({ code: 'failed' });
 });
 
+it('skips a segment whose probe fails when video loss is allowed', async () => {
+  const { engine, saveClip, getRemuxedPaths } = createRecording();
+  engine.failNextCall('probeFile');
+
+  await saveClip({ allowsVideoLoss: true });
+
+  expect(getRemuxedPaths()).toEqual(['1.mp4', '2.mp4']);
+});
+
+describe('when copying fails', () => {
+  it('skips the segment that also fails alone', async () => {
+    const { damageSamples, saveClip, getRemuxedPaths } = createRecording();
+    damageSamples(['1.mp4']);
+
+    await saveClip();
+
+    expect(getRemuxedPaths()).toEqual(['0.mp4', '2.mp4']);
+  });
+
+  it('fails when every segment fails alone, since the cause can be temporary', async () => {
+    const { damageSamples, saveClip } = createRecording();
+    damageSamples(['0.mp4', '1.mp4', '2.mp4']);
+
+    await expect(saveClip()).rejects.toMatchObject({ code: 'failed' });
+  });
+
+  it('skips no segment for a lack of space', async () => {
+    const { damageSamples, saveClip } = createRecording();
+    damageSamples(['1.mp4'], 'insufficientStorage');
+
+    await expect(saveClip()).rejects.toMatchObject({ code: 'insufficientStorage' });
+  });
+});
+
 it('reports noUsableVideo before encoding when every segment is lost', async () => {
   const { engine, fileStore, saveClip } = createRecording();
   ['0.mp4', '1.mp4', '2.mp4'].forEach(fileStore.deletePath);
@@ -83,12 +134,20 @@ describe('with a rotated segment', () => {
     ]);
   });
 
-  it('saves the dominant format when re-encoding fails', async () => {
+  it('fails when re-encoding fails', async () => {
+    const { engine, writeSegment, saveClip } = createRecording();
+    writeSegment(1, LANDSCAPE);
+    engine.failNextCall('composeVideo');
+
+    await expect(saveClip()).rejects.toMatchObject({ code: 'failed' });
+  });
+
+  it('saves the dominant format instead when video loss is allowed', async () => {
     const { engine, writeSegment, saveClip, getRemuxedPaths } = createRecording();
     writeSegment(1, LANDSCAPE);
     engine.failNextCall('composeVideo');
 
-    await saveClip();
+    await saveClip({ allowsVideoLoss: true });
 
     expect(getRemuxedPaths()).toEqual(['0.mp4', '2.mp4']);
   });
@@ -98,7 +157,7 @@ describe('with a rotated segment', () => {
     writeSegment(1, LANDSCAPE);
     const pause = engine.pauseStage('composeVideo');
     const controller = new AbortController();
-    const save = saveClip({ signal: controller.signal });
+    const save = saveClip({ allowsVideoLoss: true, signal: controller.signal });
     await pause.waitUntilCalled();
 
     controller.abort();

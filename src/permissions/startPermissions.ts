@@ -21,9 +21,14 @@ export async function startPermissions(
   permissionService: PermissionService,
   appLifecycle: AppLifecycle,
 ): Promise<Permissions> {
+  function readStatus(name: PermissionName): Promise<PermissionStatus> {
+    // `ensurePermission` asks the system again before the permission is used.
+    return permissionService.getStatus(name).catch(() => 'undetermined');
+  }
+
   async function readStatuses(): Promise<PermissionStatuses> {
     const entries = await Promise.all(
-      PERMISSION_NAMES.map(async (name) => [name, await permissionService.getStatus(name)]),
+      PERMISSION_NAMES.map(async (name) => [name, await readStatus(name)]),
     );
     return Object.fromEntries(entries);
   }

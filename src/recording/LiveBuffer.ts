@@ -34,7 +34,7 @@ const EMPTY_WAVEFORM: BufferWaveform = {
   markers: [],
 };
 
-export const EMPTY_LIVE_BUFFER: LiveBuffer = {
+const EMPTY_LIVE_BUFFER: LiveBuffer = {
   bufferedMs: 0,
   elapsedMs: 0,
   recent: EMPTY_WAVEFORM,

@@ -7,11 +7,12 @@ export type RecordingMode = 'audio' | 'video';
 export type InterruptionReason =
   MicrophoneInterruption | 'recovered' | 'storageFull' | 'background' | 'cameraError';
 
-export type SaveFailureReason = 'insufficientStorage' | 'unknown';
+type SaveFailureReason = 'insufficientStorage' | 'unknown';
 
 /** A save that waits for Retry or Discard. `capturedAt` is an ISO time. */
 export type FailedSave = {
   clipId: string;
+  mode: RecordingMode;
   durationMs: number;
   capturedAt: string;
   reason: SaveFailureReason;

@@ -8,7 +8,6 @@ import type { MediaEngine } from '../media/MediaEngine';
 import type { SettingsRepository } from '../settings/loadSettings';
 import type { Database } from '../storage/Database';
 import type { FileStore } from '../storage/FileStore';
-import { BUFFER_DIRECTORY } from '../storage/paths';
 import type { AppLifecycle } from '../utils/AppLifecycle';
 import { restoreBuffer } from './buffer/restoreBuffer';
 import { SegmentStore } from './buffer/SegmentStore';
@@ -47,19 +46,17 @@ export type Recording = Awaited<ReturnType<typeof startRecording>>;
 export async function startRecording(dependencies: Dependencies) {
   const { services, database, settings, entitlement, clips, playback } = dependencies;
   const { fileStore, audioSession, appLifecycle } = services;
-  fileStore.createDirectory(BUFFER_DIRECTORY);
-  audioSession.excludeFromBackup(fileStore.getUri(BUFFER_DIRECTORY));
 
   const storage = { database, fileStore, segments: new SegmentStore(fileStore) };
   const videoCapture = new VideoCapture(services.camera, storage);
   const renderer = new ClipRenderer(storage, services.mediaEngine, clips);
   const storedJobs = await listSaveJobs(database);
-  // The file of a save that was killed before its commit belongs to its job, and is no orphan.
-  await clips.restoreOrphanedFiles(() => storedJobs.map((job) => job.clipId));
   const saveQueue = new SaveQueue({ storage, renderer, videoCapture, audioSession }, storedJobs);
   const restoredBuffer = await restoreBuffer(storage);
   // Only now do the jobs and the buffer both retain their ranges.
   storage.segments.deleteUnretainedFiles();
+  // The file of a save that was killed before its commit belongs to its job, and is no orphan.
+  void clips.restoreOrphanedFiles(storedJobs.map((job) => job.clipId));
 
   const storageMonitor = new StorageMonitor(fileStore);
   appLifecycle.addStateListener(() => storageMonitor.checkFreeSpace());

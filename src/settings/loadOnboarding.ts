@@ -8,12 +8,12 @@ export type Onboarding = {
 };
 
 export async function loadOnboarding(flagStore: FlagStore): Promise<Onboarding> {
-  const isCompleted = await flagStore.hasFlag('onboardingCompleted');
+  // The app opens even when the flag cannot be read or written.
+  const isCompleted = await flagStore.hasFlag('onboardingCompleted').catch(() => false);
   const store = createStore(() => ({ isCompleted }));
   return {
     store,
     completeOnboarding: () => {
-      // The app opens even when the flag cannot be written.
       store.setState({ isCompleted: true });
       return flagStore.setFlag('onboardingCompleted');
     },

@@ -1,5 +1,3 @@
-export type FileEntry = { name: string; isDirectory: boolean; sizeBytes: number };
-
 export type AppendHandle = {
   appendBytes: (bytes: Uint8Array) => void;
   closeFile: () => void;
@@ -14,8 +12,10 @@ export type FileStore = {
   getUri: (path: string) => string;
   /** Returns null when the file does not exist. */
   getFileSize: (path: string) => number | null;
-  /** Returns an empty list when the directory does not exist. A directory's `sizeBytes` is recursive. */
-  listDirectory: (path: string) => FileEntry[];
+  /** Includes subdirectories. Returns 0 when the directory does not exist. */
+  getDirectorySize: (path: string) => number;
+  /** Returns the names of the entries, or none when the directory does not exist. */
+  listDirectory: (path: string) => string[];
   createDirectory: (path: string) => void;
   readBytes: (path: string) => Promise<Uint8Array>;
   /** Returns fewer bytes for a shorter file. */

@@ -124,9 +124,23 @@ export function createTranscriptionQueue({ services, clips, settings }: Dependen
     return status;
   }
 
+  /** Jobs live in memory, so a clip that is `pending` at launch has lost its job. Never rejects. */
+  async function resolveInterruptedJobs(): Promise<void> {
+    const pendingClips = await clips.listClips({ transcriptStatus: 'pending' }).catch(() => []);
+    for (const { id } of pendingClips) {
+      try {
+        const hasTranscript = (await clips.listTranscriptSegments(id)).length > 0;
+        await clips.updateClip(id, { transcriptStatus: hasTranscript ? 'done' : 'failed' });
+      } catch {
+        setFailureReason(id, 'insufficientStorage');
+      }
+    }
+  }
+
   return {
     store,
     enqueueClip,
+    resolveInterruptedJobs,
     cancelJob: (clipId: string) => activeRequests.get(clipId)?.controller.abort(),
     addFailureListener: failureEmitter.addListener,
   };

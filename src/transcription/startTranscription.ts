@@ -13,18 +13,10 @@ type Dependencies = {
 
 export type Transcription = Awaited<ReturnType<typeof startTranscription>>;
 
-/** Jobs live in memory, so a clip that is `pending` at launch lost its job when the process ended. */
-async function resolveInterruptedJobs(clips: ClipLibrary): Promise<void> {
-  for (const { id } of await clips.listClips({ transcriptStatus: 'pending' })) {
-    const hasTranscript = (await clips.listTranscriptSegments(id)).length > 0;
-    await clips.updateClip(id, { transcriptStatus: hasTranscript ? 'done' : 'failed' });
-  }
-}
-
 export async function startTranscription(dependencies: Dependencies) {
   const { clips, settings, permissions } = dependencies;
-  await resolveInterruptedJobs(clips);
-  const { enqueueClip, ...queue } = createTranscriptionQueue(dependencies);
+  const { enqueueClip, resolveInterruptedJobs, ...queue } = createTranscriptionQueue(dependencies);
+  await resolveInterruptedJobs();
 
   clips.addClipDeletedListener(queue.cancelJob);
   clips.addClipAddedListener((clip) => {

@@ -5,10 +5,19 @@ export type Emitter<Event> = {
   addListener: (listener: (event: Event) => void) => Unsubscribe;
 };
 
+/** A listener's exception is logged and never reaches the emitter, whose work is already done. */
 export function createEmitter<Event>(): Emitter<Event> {
   const listeners = new Set<(event: Event) => void>();
   return {
-    emitEvent: (event) => [...listeners].forEach((listener) => listener(event)),
+    emitEvent: (event) => {
+      for (const listener of [...listeners]) {
+        try {
+          listener(event);
+        } catch (error) {
+          console.error('An event listener threw', error);
+        }
+      }
+    },
     addListener: (listener) => {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -11,6 +11,7 @@ import { getCountingSample } from '../fakes/recording/createFakeMicrophone';
 import { flushPromises, getSession } from '../helpers/recordingHelpers';
 import { createTestServices, type TestStorage } from '../helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../helpers/startTestRuntime';
+import { isDiskFull } from '../../src/storage/freeSpace';
 
 /** The lowest rate with one frame per peak. */
 const SAMPLE_RATE = 20;
@@ -27,6 +28,8 @@ export class FaultSimulation {
   /** Clips whose insertion the app has acknowledged, and that the user has not deleted. */
   private readonly acknowledgedClips = new Map<string, Clip>();
   private readonly deletedClipIds = new Set<string>();
+  /** On a full disk the file goes first, so an unfinished deletion can leave its row. */
+  private readonly fullDiskDeletionIds = new Set<string>();
   private runtime!: TestRuntime;
   private faults!: FaultyStorage;
 
@@ -158,6 +161,7 @@ export class FaultSimulation {
 
   private deleteClip(clip: Clip | undefined): void {
     if (!clip) return;
+    if (isDiskFull(this.storage.fileStore)) this.fullDiskDeletionIds.add(clip.id);
     this.acknowledgedClips.delete(clip.id);
     this.expectedSamplesByClipId.delete(clip.id);
     this.runtime.clips.deleteClips([clip.id]).then(
@@ -212,7 +216,9 @@ export class FaultSimulation {
     expect({
       lostClipIds: expectedIds.filter((id) => !clipIds.includes(id)),
       undeletedClipIds: clipIds.filter((id) => this.deletedClipIds.has(id)),
-      clipsWithoutFile: clips.filter(this.runtime.clips.isFileMissing),
+      clipsWithoutFile: clips
+        .filter(this.runtime.clips.isFileMissing)
+        .filter(({ id }) => !this.fullDiskDeletionIds.has(id)),
       clipsWithWrongSamples: clips.filter((clip) => !hasExpectedSamples(clip)),
       temporaryPaths: this.listPaths(TEMPORARY_DIRECTORY),
     }).toEqual({

@@ -9,8 +9,6 @@ export type CameraFault = 'hungStart' | 'hungStop' | 'lostFile' | 'corruptFile';
 /** Times come from `Date.now()`, and are those of the first and the last picture. */
 export type FakeSegment = { startedAtMs: number; endedAtMs: number; facing: CameraFacing };
 
-export type FakeCamera = ReturnType<typeof createFakeCamera>;
-
 export function createFakeCamera(fileStore: MemoryFileStore) {
   let activeRecording: { stopRecording: () => void; rejectRecording: () => void } | null = null;
 

@@ -1,6 +1,7 @@
 import { createFakeAudio, createFakeVideo } from '../../../dev/fakes/media/fakeMediaFiles';
 import { startTestRuntime, type TestRuntime } from '../../../test/helpers/startTestRuntime';
 import type { PickedFile } from '../ClipServices';
+import { flushPromises } from '../../../test/helpers/recordingHelpers';
 
 const AUDIO = createFakeAudio({ durationMs: 2020 });
 
@@ -101,6 +102,49 @@ it('refuses a file over six hours without decoding it', async () => {
 
   expect(states).toEqual([{ status: 'failed', failure: 'tooLong' }]);
   expect(runtime.services.mediaEngine.getStageRequests('decodeAudio')).toEqual([]);
+});
+
+it('refuses a file that would leave too little space for a recording to continue', async () => {
+  runtime.services.fileStore.setFreeBytes(500e6);
+
+  const states = await importFiles({ 'Large.wav': AUDIO }, { sizeBytes: 490e6 });
+
+  expect(states).toEqual([{ status: 'failed', failure: 'insufficientStorage' }]);
+});
+
+describe('after a cancellation during the copy', () => {
+  /** Returns a function that lets the copy end. */
+  async function cancelDuringCopy(): Promise<() => void> {
+    const { fileStore } = runtime.services;
+    let finishCopy = () => {};
+    jest.spyOn(fileStore, 'copyExternalFile').mockImplementationOnce(async (_, path) => {
+      await new Promise<void>((resolve) => (finishCopy = resolve));
+      fileStore.writeBytes(path, AUDIO);
+    });
+    void importFiles({ 'Slow.wav': AUDIO });
+    await flushPromises();
+    runtime.clips.importer.cancelImport();
+    await flushPromises();
+    return finishCopy;
+  }
+
+  it('imports the next file without waiting for that copy', async () => {
+    await cancelDuringCopy();
+
+    void importFiles({ 'Next.wav': AUDIO });
+    await flushPromises();
+
+    expect(listStates()).toMatchObject([{ status: 'imported' }]);
+  });
+
+  it('deletes the copy when it ends', async () => {
+    const finishCopy = await cancelDuringCopy();
+
+    finishCopy();
+    await flushPromises();
+
+    await expectNothingLeftBehind();
+  });
 });
 
 describe('while a file is decoding', () => {

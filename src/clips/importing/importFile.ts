@@ -1,8 +1,13 @@
 import { i18next } from '../../i18n/i18n';
-import { MediaError, type MediaInfo, type OperationOptions } from '../../media/MediaEngine';
+import {
+  isStorageError,
+  MediaError,
+  type MediaInfo,
+  type OperationOptions,
+} from '../../media/MediaEngine';
 import { PEAK_INTERVAL_MS } from '../../media/peaks';
 import type { FileStore } from '../../storage/FileStore';
-import { assertFreeSpace, InsufficientStorageError } from '../../storage/freeSpace';
+import { assertFreeSpace } from '../../storage/freeSpace';
 import { getTemporaryPath } from '../../storage/paths';
 import type { Clip } from '../Clip';
 import type { ClipDependencies } from '../ClipDependencies';
@@ -10,6 +15,8 @@ import type { PickedFile } from '../ClipServices';
 import type { ClipFileAdder } from '../createClipFileAdder';
 import { removeExtension } from '../fileNames';
 import { detectExtension, FILE_HEADER_BYTE_COUNT } from './detectExtension';
+import { tryDeletePath } from '../../storage/tryDeletePath';
+import { rejectOnAbort } from '../../utils/abortSignal';
 
 export const MAXIMUM_IMPORT_HOURS = 6;
 
@@ -28,8 +35,7 @@ class ImportError extends Error {
 
 export function getImportFailure(error: unknown): ImportFailure {
   if (error instanceof ImportError) return error.failure;
-  if (error instanceof InsufficientStorageError) return 'insufficientStorage';
-  if (error instanceof MediaError && error.code === 'insufficientStorage') return error.code;
+  if (isStorageError(error)) return 'insufficientStorage';
   if (error instanceof MediaError && error.code === 'unsupportedFile') return 'unsupported';
   return 'failed';
 }
@@ -39,7 +45,7 @@ export async function importFile(
   { services }: ClipDependencies,
   { addClipFromFile }: ClipFileAdder,
   file: PickedFile,
-  { signal, onProgress }: OperationOptions = {},
+  { signal, onProgress }: Required<OperationOptions>,
 ): Promise<Clip> {
   const { fileStore, mediaEngine } = services;
   const id = services.createId();
@@ -52,8 +58,10 @@ export async function importFile(
     path = renamedPath;
   }
 
+  const deleteWorkDirectory = () => tryDeletePath(fileStore, workDirectory);
+  const copying = copyPickedFile(fileStore, file, path);
   try {
-    await copyPickedFile(fileStore, file, path);
+    await rejectOnAbort(copying, signal);
     const extension = detectExtension(
       fileStore.readFirstBytes(path, FILE_HEADER_BYTE_COUNT),
       file.name,
@@ -77,7 +85,9 @@ export async function importFile(
       { signal },
     );
   } finally {
-    fileStore.deletePath(workDirectory);
+    deleteWorkDirectory();
+    // A copy cannot be stopped, so after a cancellation it can write its file later.
+    if (signal.aborted) void copying.then(deleteWorkDirectory, deleteWorkDirectory);
   }
 }
 

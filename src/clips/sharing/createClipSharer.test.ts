@@ -58,3 +58,52 @@ it('shares text as UTF-8', async () => {
     { name: 'Talk.srt', mimeType: 'application/x-subrip', bytes: Uint8Array.of(0xc3, 0xa9) },
   ]);
 });
+
+describe('the shared copy', () => {
+  function listCopyPaths(): string[] {
+    return runtime.services.fileStore.listAllPaths().filter((path) => path.startsWith('temporary'));
+  }
+
+  function advanceMinutes(minuteCount: number): void {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minuteCount * 60_000);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is not replaced by that of another clip with the same title', async () => {
+    await runtime.clips.shareClip(await addTestClip(runtime, { title: 'Take' }));
+
+    await runtime.clips.shareClip(await addTestClip(runtime, { title: 'Take' }));
+
+    expect(listCopyPaths()).toHaveLength(2);
+  });
+
+  it('outlasts its clip, since the receiving app can still be reading it', async () => {
+    const clip = await addTestClip(runtime);
+    await runtime.clips.shareClip(clip);
+
+    await runtime.clips.deleteClips([clip.id]);
+    advanceMinutes(9);
+    runtime.services.appLifecycle.setState('active');
+
+    expect(listCopyPaths()).toHaveLength(1);
+  });
+
+  it('is deleted when the app returns after ten minutes', async () => {
+    await runtime.clips.shareClip(await addTestClip(runtime));
+
+    advanceMinutes(11);
+    runtime.services.appLifecycle.setState('active');
+
+    expect(listCopyPaths()).toEqual([]);
+  });
+
+  it('is deleted by a share after ten minutes', async () => {
+    await runtime.clips.shareClip(await addTestClip(runtime, { title: 'First' }));
+
+    advanceMinutes(11);
+    await runtime.clips.shareClip(await addTestClip(runtime, { title: 'Second' }));
+
+    expect(listCopyPaths()).toEqual([expect.stringContaining('Second')]);
+  });
+});

@@ -1,47 +1,63 @@
 import { MediaError } from '../../media/MediaEngine';
-import { InsufficientStorageError } from '../../storage/freeSpace';
 import { getTemporaryPath } from '../../storage/paths';
 import type { Clip } from '../Clip';
 import type { ClipDependencies } from '../ClipDependencies';
 import { getExtension } from '../fileNames';
 import { createSafeFileName } from './createSafeFileName';
 import { getFileType, getMediaFileType } from './getFileType';
+import { assertTemporarySpace } from '../../storage/freeSpace';
+import { tryDeletePath } from '../../storage/tryDeletePath';
+import type { FileType } from '../ClipServices';
 
 const SHARE_DIRECTORY = getTemporaryPath('share');
+/** The receiving app can read a shared copy after the sheet has closed. */
+const COPY_LIFETIME_MS = 10 * 60_000;
 
 type TextFile = { title: string; extension: 'txt' | 'srt'; text: string };
 
 export function createClipSharer({ services }: ClipDependencies) {
   const { fileStore, shareSheet } = services;
+  const expiryMsByPath = new Map<string, number>();
 
-  /**
-   * The receiving app can read the file after the sheet has closed, so the file remains until the
-   * next launch empties the temporary directory.
-   */
-  function createSharePath(title: string, extension: string): string {
-    return `${SHARE_DIRECTORY}/${createSafeFileName(title, extension)}`;
+  function deleteExpiredCopies(): void {
+    for (const [path, expiryMs] of expiryMsByPath) {
+      if (Date.now() >= expiryMs && tryDeletePath(fileStore, path)) expiryMsByPath.delete(path);
+    }
+  }
+
+  async function shareCopy(path: string, fileType: FileType, writeCopy: () => unknown) {
+    expiryMsByPath.delete(path);
+    try {
+      await writeCopy();
+      await shareSheet.shareFile(fileStore.getUri(path), fileType);
+    } finally {
+      expiryMsByPath.set(path, Date.now() + COPY_LIFETIME_MS);
+    }
   }
 
   /** Rejects with `InsufficientStorageError`, or `MediaError` with the code `missingFile`. */
-  async function shareClip(clip: Pick<Clip, 'title' | 'type' | 'filePath'>): Promise<void> {
-    const sizeBytes = fileStore.getFileSize(clip.filePath);
-    if (sizeBytes === null)
-      throw new MediaError('missingFile', `No file to share: filePath=${clip.filePath}`);
-    // The 50 MB minimum of `assertFreeSpace` does not apply: sharing is how a user empties a full phone.
-    const freeBytes = fileStore.getFreeBytes();
-    if (sizeBytes > freeBytes) throw new InsufficientStorageError(sizeBytes, freeBytes);
+  async function shareClip({ id, title, type, filePath }: Clip): Promise<void> {
+    const sizeBytes = fileStore.getFileSize(filePath);
+    if (sizeBytes === null) {
+      throw new MediaError('missingFile', `No file to share: filePath=${filePath}`);
+    }
+    deleteExpiredCopies();
+    // The 50 MB minimum does not apply: sharing is how a user empties a full phone.
+    assertTemporarySpace(fileStore, sizeBytes);
 
-    const extension = getExtension(clip.filePath);
-    const sharePath = createSharePath(clip.title, extension);
-    await fileStore.copyFile(clip.filePath, sharePath);
-    await shareSheet.shareFile(fileStore.getUri(sharePath), getMediaFileType(extension, clip.type));
+    const extension = getExtension(filePath);
+    const path = `${SHARE_DIRECTORY}/${id}/${createSafeFileName(title, extension)}`;
+    await shareCopy(path, getMediaFileType(extension, type), () =>
+      fileStore.copyFile(filePath, path),
+    );
   }
 
-  async function shareTextFile({ title, extension, text }: TextFile): Promise<void> {
-    const sharePath = createSharePath(title, extension);
-    fileStore.writeBytes(sharePath, new TextEncoder().encode(text));
-    await shareSheet.shareFile(fileStore.getUri(sharePath), getFileType(extension));
+  function shareTextFile({ title, extension, text }: TextFile): Promise<void> {
+    const path = `${SHARE_DIRECTORY}/${createSafeFileName(title, extension)}`;
+    return shareCopy(path, getFileType(extension), () =>
+      fileStore.writeBytes(path, new TextEncoder().encode(text)),
+    );
   }
 
-  return { shareClip, shareTextFile };
+  return { shareClip, shareTextFile, deleteExpiredCopies };
 }

@@ -8,12 +8,12 @@ import type { CommandServices } from '../CommandServices';
 type Dependencies = RequestHandlerDependencies &
   IndicatorDependencies & { services: CommandServices };
 
-export type RemoteControl = Awaited<ReturnType<typeof startRemoteControl>>;
+export type RemoteControl = ReturnType<typeof startRemoteControl>;
 
 export type RemoteNotice = Pick<RemoteReply, 'isSuccess' | 'message'>;
 
 /** Connects the hands-free triggers and the lock screen to the commands. */
-export async function startRemoteControl(dependencies: Dependencies) {
+export function startRemoteControl(dependencies: Dependencies) {
   const indicator = startIndicator(dependencies);
   const noticeEmitter = createEmitter<RemoteNotice>();
 

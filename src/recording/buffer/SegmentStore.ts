@@ -2,6 +2,7 @@ import { BYTES_PER_FRAME, hasOverlap, type BufferRange } from './frames';
 import type { PcmRange } from '../../media/RenderPlan';
 import type { FileStore } from '../../storage/FileStore';
 import { BUFFER_DIRECTORY } from '../../storage/paths';
+import { tryDeletePath } from '../../storage/tryDeletePath';
 
 export type SegmentFile = BufferRange & { kind: 'pcm' | 'video'; path: string };
 
@@ -26,7 +27,7 @@ export class SegmentStore {
   private readonly retainedRanges = new Set<BufferRange>();
 
   constructor(private readonly fileStore: FileStore) {
-    for (const { name: bufferId } of fileStore.listDirectory(BUFFER_DIRECTORY)) {
+    for (const bufferId of fileStore.listDirectory(BUFFER_DIRECTORY)) {
       this.indexDirectory(bufferId);
     }
   }
@@ -67,11 +68,12 @@ export class SegmentStore {
     };
   }
 
+  /** Never throws. The next call repeats a deletion that failed. */
   deleteUnretainedFiles(): void {
     for (const [bufferId, files] of this.filesByBufferId) {
       const ranges = [...this.retainedRanges].filter((range) => range.bufferId === bufferId);
       if (ranges.length === 0) {
-        if (this.tryDeletePath(`${BUFFER_DIRECTORY}/${bufferId}`)) {
+        if (tryDeletePath(this.fileStore, `${BUFFER_DIRECTORY}/${bufferId}`)) {
           this.filesByBufferId.delete(bufferId);
         }
         continue;
@@ -80,18 +82,8 @@ export class SegmentStore {
         if (ranges.some((range) => hasOverlap(range, file))) continue;
         const paths =
           file.kind === 'pcm' ? [getPeaksPath(bufferId, file.startFrame), file.path] : [file.path];
-        if (paths.every((path) => this.tryDeletePath(path))) files.delete(file.path);
+        if (paths.every((path) => tryDeletePath(this.fileStore, path))) files.delete(file.path);
       }
-    }
-  }
-
-  /** A failure must not end a recording or fail a save. The next eviction repeats the deletion. */
-  private tryDeletePath(path: string): boolean {
-    try {
-      this.fileStore.deletePath(path);
-      return true;
-    } catch {
-      return false;
     }
   }
 
@@ -104,12 +96,13 @@ export class SegmentStore {
   private indexDirectory(bufferId: string): void {
     this.indexBuffer(bufferId);
     const directory = `${BUFFER_DIRECTORY}/${bufferId}`;
-    for (const { name, sizeBytes } of this.fileStore.listDirectory(directory)) {
+    for (const name of this.fileStore.listDirectory(directory)) {
       const path = `${directory}/${name}`;
       const pcmMatch = PCM_NAME_PATTERN.exec(name);
       const videoMatch = VIDEO_NAME_PATTERN.exec(name);
       if (pcmMatch) {
         const startFrame = Number(pcmMatch[1]);
+        const sizeBytes = this.fileStore.getFileSize(path) ?? 0;
         const endFrame = startFrame + Math.floor(sizeBytes / BYTES_PER_FRAME);
         this.setFile({ kind: 'pcm', bufferId, path, startFrame, endFrame });
       } else if (videoMatch) {

@@ -45,7 +45,6 @@ export class ClipRenderer {
   /** Inserts the clip and deletes the job in one transaction. */
   async renderJob(job: SaveJob): Promise<Clip> {
     this.deleteOutputFiles(job);
-    this.assertOutputFits(job);
     const { type, outputPath, durationMs } =
       job.mode === 'video'
         ? await this.renderVideo(job)
@@ -73,16 +72,18 @@ export class ClipRenderer {
     }
   }
 
-  /** Falls back to an audio clip when every camera segment of the range is lost. */
+  /** Falls back to an audio clip when every camera segment is lost, or the job allows the loss. */
   private async renderVideo(job: SaveJob): Promise<RenderedFile> {
     const segments = this.storage.segments.listFiles(job, 'video').map(({ path, endFrame }) => ({
       path,
       endMs: convertFramesToMs(endFrame - job.startFrame, job.sampleRate),
     }));
+    const { allowsVideoLoss } = job;
     try {
-      return await this.renderFile(job, { kind: 'remuxedVideo', segments });
+      return await this.renderFile(job, { kind: 'remuxedVideo', segments, allowsVideoLoss });
     } catch (error) {
-      if (!(error instanceof MediaError && error.code === 'noUsableVideo')) throw error;
+      const isVideoLost = error instanceof MediaError && error.code === 'noUsableVideo';
+      if (!isVideoLost && !allowsVideoLoss) throw error;
       return this.renderFile(job, { kind: 'audio' });
     }
   }

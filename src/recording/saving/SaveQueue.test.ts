@@ -108,3 +108,27 @@ describe('a failure', () => {
     expect(getSession(await relaunchRuntime(runtime)).failedSaves).toEqual([]);
   });
 });
+
+it('keeps a committed clip when a change listener throws', async () => {
+  const { commands, database, clips } = await startRecordingRuntime(15);
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  database.addChangeListener((changedTables) => {
+    if (changedTables.includes('clips')) throw new Error('Injected listener failure');
+  });
+
+  const clip = getSavedClip(await commands.saveClip('screen'));
+
+  expect(clips.isFileMissing(clip)).toBe(false);
+  logError.mockRestore();
+});
+
+it('saves although its temporary directory cannot be deleted', async () => {
+  const { commands, services } = await startRecordingRuntime(15);
+  const { deletePath } = services.fileStore;
+  jest.spyOn(services.fileStore, 'deletePath').mockImplementation((path) => {
+    if (path.startsWith('temporary/media-')) throw new Error('Injected deletion failure');
+    deletePath(path);
+  });
+
+  expect(await commands.saveClip('screen')).toMatchObject({ status: 'saved' });
+});

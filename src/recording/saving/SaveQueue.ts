@@ -3,12 +3,10 @@ import { createStore } from 'zustand';
 
 import type { ClipRenderer } from './ClipRenderer';
 import type { Clip } from '../../clips/Clip';
-import { MediaError } from '../../media/MediaEngine';
-import { InsufficientStorageError } from '../../storage/freeSpace';
 import type { AudioSession } from '../AudioSession';
 import { getDurationMs } from '../buffer/BufferSnapshot';
 import type { BufferStorage } from '../buffer/RollingBuffer';
-import type { FailedSave, RecorderSession, SaveFailureReason } from '../RecorderSession';
+import type { FailedSave, RecorderSession } from '../RecorderSession';
 import {
   createJobDeletion,
   insertSaveJob,
@@ -16,6 +14,8 @@ import {
   type SaveJob,
 } from './saveJobRepository';
 import type { VideoCapture } from '../video/VideoCapture';
+import { isStorageError } from '../../media/MediaEngine';
+import { isDiskFull, runRowDeletion } from '../../storage/freeSpace';
 
 const MAXIMUM_ATTEMPT_COUNT = 2;
 
@@ -48,7 +48,7 @@ export class SaveQueue {
     for (const job of storedJobs) {
       const entry = this.createEntry(job);
       if (job.attemptCount < MAXIMUM_ATTEMPT_COUNT) this.restoredEntries.push(entry);
-      else this.addFailedEntry(entry, 'unknown');
+      else this.addFailedEntry(entry);
     }
   }
 
@@ -79,11 +79,11 @@ export class SaveQueue {
   }
 
   /** Returns null when `clipId` is not a failed save. */
-  retryJob(clipId: string): Promise<JobOutcome> | null {
+  retryJob(clipId: string, allowsVideoLoss: boolean): Promise<JobOutcome> | null {
     const entry = this.failedEntries.get(clipId);
     if (!entry) return null;
     this.removeFailedEntry(clipId);
-    entry.job.attemptCount = 0;
+    entry.job = { ...entry.job, attemptCount: 0, allowsVideoLoss };
     this.changePendingCount(1);
     return this.runEntry(entry);
   }
@@ -97,9 +97,13 @@ export class SaveQueue {
     this.removeFailedEntry(clipId);
     try {
       renderer.deleteOutputFiles(entry.job);
-      await storage.database.runTransaction(changedTables, writeRows);
+      await runRowDeletion(
+        storage.fileStore,
+        () => storage.database.runTransaction(changedTables, writeRows),
+        entry.releaseRange,
+      );
     } catch (error) {
-      this.addFailedEntry(entry, getFailureReason(error));
+      this.addFailedEntry(entry, error);
       throw error;
     }
     entry.releaseRange();
@@ -117,10 +121,7 @@ export class SaveQueue {
         entry.releaseRange();
         return { status: 'saved', clip };
       } catch (error) {
-        return {
-          status: 'failed',
-          failedSave: this.addFailedEntry(entry, getFailureReason(error)),
-        };
+        return { status: 'failed', failedSave: this.addFailedEntry(entry, error) };
       } finally {
         this.changePendingCount(-1);
       }
@@ -139,9 +140,16 @@ export class SaveQueue {
     }
   }
 
-  private addFailedEntry(entry: QueueEntry, reason: SaveFailureReason): FailedSave {
-    const { clipId, capturedAt } = entry.job;
-    const failedSave = { clipId, capturedAt, durationMs: getDurationMs(entry.job), reason };
+  private addFailedEntry(entry: QueueEntry, error?: unknown): FailedSave {
+    const { clipId, mode, capturedAt } = entry.job;
+    const lacksSpace = isStorageError(error) || isDiskFull(this.dependencies.storage.fileStore);
+    const failedSave: FailedSave = {
+      clipId,
+      mode,
+      capturedAt,
+      durationMs: getDurationMs(entry.job),
+      reason: lacksSpace ? 'insufficientStorage' : 'unknown',
+    };
     this.failedEntries.set(clipId, entry);
     this.store.setState(({ failedSaves }) => ({ failedSaves: [...failedSaves, failedSave] }));
     return failedSave;
@@ -162,11 +170,4 @@ export class SaveQueue {
       this.dependencies.audioSession.setBackgroundWorkActive(pendingSaveCount > 0);
     }
   }
-}
-
-export function getFailureReason(error: unknown): SaveFailureReason {
-  const isStorageError =
-    error instanceof InsufficientStorageError ||
-    (error instanceof MediaError && error.code === 'insufficientStorage');
-  return isStorageError ? 'insufficientStorage' : 'unknown';
 }

@@ -16,6 +16,8 @@ export type SaveJob = BufferRange & {
   attemptCount: number;
   /** Not stored: a job that is restored after a launch decodes its output instead. */
   peaks?: Uint8Array;
+  /** Not stored: the user's choice for one retry. Video that cannot be saved is left out. */
+  allowsVideoLoss?: boolean;
 };
 
 type SaveJobRow = Omit<SaveJob, 'markers'> & { markersJson: string };

@@ -175,6 +175,34 @@ describe('lost video', () => {
   });
 });
 
+describe('video that cannot be copied', () => {
+  async function failVideoSave() {
+    const runtime = await startVideoRuntime();
+    const remuxVideo = jest.spyOn(runtime.services.mediaEngine.stages, 'remuxVideo');
+    remuxVideo.mockRejectedValue(new Error('Injected muxer failure'));
+    await recordSeconds(runtime, 14);
+    await runtime.commands.saveClip('screen');
+    return { runtime, remuxVideo, clipId: getSession(runtime).failedSaves[0].clipId };
+  }
+
+  it('is kept for a retry', async () => {
+    const { runtime, remuxVideo, clipId } = await failVideoSave();
+    await runtime.commands.retrySave(clipId);
+    remuxVideo.mockRestore();
+
+    expect(getSavedClip(await runtime.commands.retrySave(clipId)).type).toBe('video');
+  });
+
+  it('is saved as an audio clip when the user allows the loss', async () => {
+    const { runtime, clipId } = await failVideoSave();
+
+    const clip = getSavedClip(await runtime.commands.retrySave(clipId, { allowsVideoLoss: true }));
+
+    expect(clip.type).toBe('audio');
+    expectCountingSignal(runtime, clip.filePath, { startFrame: 0, endFrame: 1400 });
+  });
+});
+
 describe('a camera failure', () => {
   const CAMERA_ERROR = { state: 'interrupted', interruptionReason: 'cameraError' };
 

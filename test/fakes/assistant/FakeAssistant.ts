@@ -8,7 +8,7 @@ import { rejectOnAbort } from '../../../src/utils/abortSignal';
 
 export const FAKE_TITLE = 'Tour budget';
 export const FAKE_SUMMARY = 'The first two shows pay for the van.';
-export const FAKE_ACTION_ITEMS = ['Confirm the venue', 'Announce on Friday'];
+const FAKE_ACTION_ITEMS = ['Confirm the venue', 'Announce on Friday'];
 
 /** Returns canned text, or throws `error`. */
 export class FakeAssistant implements Assistant {

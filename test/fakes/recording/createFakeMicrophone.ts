@@ -4,8 +4,6 @@ import type {
   MicrophoneListener,
 } from '../../../src/recording/Microphone';
 
-export type FakeMicrophone = ReturnType<typeof createFakeMicrophone>;
-
 /** The sample at `frame` of the counting signal. Its period is prime, so no segment repeats another. */
 export function getCountingSample(frame: number): number {
   return (frame % 65_521) - 32_760;

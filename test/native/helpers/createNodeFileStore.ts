@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import type { FileEntry, FileStore } from '../../../src/storage/FileStore';
+import type { FileStore } from '../../../src/storage/FileStore';
 
 type NodeFileStore = FileStore & {
   getAbsolutePath: (path: string) => string;
@@ -18,21 +18,22 @@ export function createNodeFileStore(rootDirectory: string): NodeFileStore {
     return getAbsolutePath(path);
   }
 
-  function listDirectory(path: string): FileEntry[] {
-    if (!fs.existsSync(getAbsolutePath(path))) return [];
-    return fs.readdirSync(getAbsolutePath(path)).map((name) => {
+  function listDirectory(path: string): string[] {
+    return fs.existsSync(getAbsolutePath(path)) ? fs.readdirSync(getAbsolutePath(path)) : [];
+  }
+
+  function getDirectorySize(path: string): number {
+    return listDirectory(path).reduce((totalBytes, name) => {
       const stats = fs.statSync(getAbsolutePath(join(path, name)));
-      const sizeBytes = stats.isDirectory()
-        ? listDirectory(join(path, name)).reduce((sum, entry) => sum + entry.sizeBytes, 0)
-        : stats.size;
-      return { name, isDirectory: stats.isDirectory(), sizeBytes };
-    });
+      return totalBytes + (stats.isDirectory() ? getDirectorySize(join(path, name)) : stats.size);
+    }, 0);
   }
 
   return {
     getUri: (path) => pathToFileURL(getAbsolutePath(path)).href,
     getFileSize: (path) =>
       fs.statSync(getAbsolutePath(path), { throwIfNoEntry: false })?.size ?? null,
+    getDirectorySize,
     listDirectory,
     createDirectory: (path) => void fs.mkdirSync(getAbsolutePath(path), { recursive: true }),
     readBytes: async (path) => new Uint8Array(await fs.promises.readFile(getAbsolutePath(path))),
