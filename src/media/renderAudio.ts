@@ -5,6 +5,7 @@ import type { Operation } from './Operation';
 import { getPlanDurationMs, getSourceDurationMs, sumValues } from './planDuration';
 import { getSourceFormat, type ProbedSource } from './probeSources';
 import { NO_EFFECTS, type AudioEffects, type PcmSource, type RenderPlan } from './RenderPlan';
+import { convertMsToFrames } from './frameConversion';
 
 export type ProbedAudioPlan = { sources: ProbedSource[]; effects: AudioEffects };
 export type ProbedRenderPlan = Omit<RenderPlan, 'sources'> & ProbedAudioPlan;
@@ -34,12 +35,8 @@ export function estimateTemporaryPcmBytes(plan: ProbedAudioPlan): number {
   return estimateProcessingBytes(plan, selectOutputFormat(plan.sources));
 }
 
-function convertToFrames(timeMs: number, sampleRate: number): number {
-  return Math.round((timeMs * sampleRate) / 1000);
-}
-
 function createSilence(format: PcmFormat, durationMs: number): PcmInput {
-  const frameCount = convertToFrames(durationMs, format.sampleRate);
+  const frameCount = convertMsToFrames(durationMs, format.sampleRate);
   return { ...format, ranges: [{ path: null, startFrame: 0, frameCount }] };
 }
 
@@ -48,7 +45,7 @@ async function decodeRange(operation: Operation, range: FileRange): Promise<PcmI
   const outputPath = operation.createTemporaryPath('pcm');
   const decoded = await operation.runStage('decodeAudio', { ...range, outputPath });
   const { sampleRate, channelCount } = decoded;
-  const expectedFrameCount = convertToFrames(range.endMs - range.startMs, sampleRate);
+  const expectedFrameCount = convertMsToFrames(range.endMs - range.startMs, sampleRate);
   const frameCount = Math.min(decoded.frameCount, expectedFrameCount);
   const ranges: PcmInput['ranges'] = [
     { path: outputPath, startFrame: 0, frameCount },

@@ -45,7 +45,8 @@ export async function startPermissions(
     store,
     ensurePermission: async (name) => {
       if (store.getState()[name] === 'granted') return true;
-      const status = await permissionService.requestPermission(name);
+      // Android cannot show the prompt without an activity.
+      const status = await permissionService.requestPermission(name).catch(() => readStatus(name));
       store.setState({ [name]: status });
       return status === 'granted';
     },

@@ -3,8 +3,8 @@ import { createStore } from 'zustand';
 import type { PlaybackServices, PlayerEvent } from './PlaybackServices';
 import {
   INITIAL_SOURCE_STATE,
-  MAX_PLAYBACK_RATE,
-  MIN_PLAYBACK_RATE,
+  MAXIMUM_PLAYBACK_RATE,
+  MINIMUM_PLAYBACK_RATE,
   type PlaybackOptions,
   type PlaybackSource,
   type PlaybackState,
@@ -98,7 +98,7 @@ export class PlaybackController {
       throw new RangeError(`Empty range: startMs=${range.startMs}, endMs=${range.endMs}`);
     }
     this.store.setState({
-      rate: clampNumber(rate, MIN_PLAYBACK_RATE, MAX_PLAYBACK_RATE),
+      rate: clampNumber(rate, MINIMUM_PLAYBACK_RATE, MAXIMUM_PLAYBACK_RATE),
       volume: clampNumber(volume, 0, 1),
       isLooping,
       range,

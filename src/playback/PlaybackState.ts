@@ -1,8 +1,9 @@
 import type { MediaPlayer } from './PlaybackServices';
 import type { Clip, ClipType } from '../clips/Clip';
+import type { TimeRange } from '../media/RenderPlan';
 
-export const MIN_PLAYBACK_RATE = 0.5;
-export const MAX_PLAYBACK_RATE = 2;
+export const MINIMUM_PLAYBACK_RATE = 0.5;
+export const MAXIMUM_PLAYBACK_RATE = 2;
 
 export type PlaybackSource = {
   /** A clip's ID, or any other key for a temporary preview. */
@@ -15,8 +16,6 @@ export type PlaybackSource = {
   clipTitle?: string;
 };
 
-export type PlaybackRange = { startMs: number; endMs: number };
-
 export type PlaybackOptions = {
   rate: number;
   /** From 0 (muted) to 1. */
@@ -24,7 +23,7 @@ export type PlaybackOptions = {
   /** Repeats `range`, or the whole source when `range` is null. */
   isLooping: boolean;
   /** Playback starts inside the range, and ends or repeats at its end. */
-  range: PlaybackRange | null;
+  range: TimeRange | null;
 };
 
 export type PlaybackStatus = 'paused' | 'playing' | 'ended' | 'failed';

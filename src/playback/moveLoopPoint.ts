@@ -1,4 +1,4 @@
-import type { PlaybackRange } from './PlaybackState';
+import type { TimeRange } from '../media/RenderPlan';
 
 const MINIMUM_LOOP_MS = 500;
 
@@ -7,11 +7,11 @@ const MINIMUM_LOOP_MS = 500;
  * leave less than the minimum length. Null stands for the whole clip.
  */
 export function moveLoopPoint(
-  range: PlaybackRange | null,
-  point: keyof PlaybackRange,
+  range: TimeRange | null,
+  point: keyof TimeRange,
   positionMs: number,
   durationMs: number,
-): PlaybackRange | null {
+): TimeRange | null {
   const candidates = [
     { startMs: 0, endMs: durationMs, ...range, [point]: positionMs },
     { startMs: 0, endMs: durationMs, [point]: positionMs },

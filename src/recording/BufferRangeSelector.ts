@@ -9,11 +9,11 @@ import {
   type BufferSnapshot,
   type OffsetMarker,
 } from './buffer/BufferSnapshot';
-import { convertFramesToMs, convertMsToFrames } from './buffer/frames';
 import type { RollingBuffer } from './buffer/RollingBuffer';
 import type { SegmentStore } from './buffer/SegmentStore';
 import type { RecordingMode } from './RecorderSession';
 import { createAudioPlan } from './saving/ClipRenderer';
+import { convertFramesToMs, convertMsToFrames } from '../media/frameConversion';
 
 /**
  * The buffer as it was when Rewind opened. Its files stay on disk until `closeSelector`, also past

@@ -1,6 +1,6 @@
 import { getDurationMs, listOffsetMarkers, type OffsetMarker } from './buffer/BufferSnapshot';
-import { convertFramesToMs } from './buffer/frames';
 import type { RollingBuffer } from './buffer/RollingBuffer';
+import { convertFramesToMs } from '../media/frameConversion';
 
 const RECENT_MS = 30_000;
 const OVERVIEW_INTERVAL_MS = 1000;

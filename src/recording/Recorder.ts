@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { i18next } from '../i18n/i18n';
 import type { AppLifecycle } from '../utils/AppLifecycle';
 import { getWallClockTime } from './buffer/BufferSnapshot';
-import { BUFFER_CAPACITY_MS, convertFramesToMs } from './buffer/frames';
+import { BUFFER_CAPACITY_MS } from './buffer/frames';
 import { resampleLinearly } from './buffer/resampleLinearly';
 import { RollingBuffer, type BufferStorage } from './buffer/RollingBuffer';
 import { advanceLiveBuffer, readLiveBuffer, type LiveBuffer } from './LiveBuffer';
@@ -13,6 +13,7 @@ import type { InterruptionReason, RecordingMode } from './RecorderSession';
 import type { StorageMonitor } from './StorageMonitor';
 import type { VideoCapture } from './video/VideoCapture';
 import { VoiceResumePolicy } from './VoiceResumePolicy';
+import { convertFramesToMs } from '../media/frameConversion';
 
 export type RecorderState = {
   captureState: 'idle' | 'recording' | 'interrupted';

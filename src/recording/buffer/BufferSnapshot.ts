@@ -1,5 +1,6 @@
 import type { BufferMetadata } from './bufferRepository';
-import { convertFramesToMs, type FrameRange } from './frames';
+import { type FrameRange } from './frames';
+import { convertFramesToMs } from '../../media/frameConversion';
 
 /** A fixed range of a buffer, with the metadata as it was at that moment. */
 export type BufferSnapshot = BufferMetadata & FrameRange;

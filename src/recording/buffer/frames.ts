@@ -1,4 +1,5 @@
 import { PEAK_INTERVAL_MS } from '../../media/peaks';
+import { convertMsToFrames } from '../../media/frameConversion';
 
 export const BUFFER_CAPACITY_MS = 900_000;
 export const SEGMENT_MS = 10_000;
@@ -10,14 +11,6 @@ export const BYTES_PER_FRAME = 2;
 export type FrameRange = { startFrame: number; endFrame: number };
 
 export type BufferRange = FrameRange & { bufferId: string };
-
-export function convertMsToFrames(durationMs: number, sampleRate: number): number {
-  return Math.round((durationMs * sampleRate) / 1000);
-}
-
-export function convertFramesToMs(frameCount: number, sampleRate: number): number {
-  return Math.round((frameCount * 1000) / sampleRate);
-}
 
 export function getFramesPerPeak(sampleRate: number): number {
   return convertMsToFrames(PEAK_INTERVAL_MS, sampleRate);

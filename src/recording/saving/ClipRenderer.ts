@@ -7,11 +7,12 @@ import { NO_EFFECTS, type AudioPlan, type RenderOutput } from '../../media/Rende
 import { assertFreeSpace } from '../../storage/freeSpace';
 import { getClipPath, getTemporaryPath } from '../../storage/paths';
 import { getDurationMs } from '../buffer/BufferSnapshot';
-import { convertFramesToMs, type BufferRange } from '../buffer/frames';
+import { type BufferRange } from '../buffer/frames';
 import type { BufferStorage } from '../buffer/RollingBuffer';
 import type { SegmentStore } from '../buffer/SegmentStore';
 import { VIDEO_BIT_RATE } from '../CameraServices';
 import { createJobDeletion, type SaveJob } from './saveJobRepository';
+import { convertFramesToMs } from '../../media/frameConversion';
 
 const EXTENSIONS = { audio: 'm4a', video: 'mp4' };
 

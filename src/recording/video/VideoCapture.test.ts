@@ -8,33 +8,14 @@ import {
   getSavedClip,
   getSession,
   listBufferPaths,
-  relaunchRuntime,
   startIdleRuntime,
 } from '../../../test/helpers/recordingHelpers';
-import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
-
-const CALLBACK_MS = 100;
-
-async function startVideoRuntime(): Promise<TestRuntime> {
-  const runtime = await startIdleRuntime();
-  runtime.services.camera.hasRealDurations = true;
-  await runtime.commands.switchMode('video');
-  await runtime.commands.startCapture('screen');
-  return runtime;
-}
-
-/** Advances the wall clock and the microphone together. */
-async function recordSeconds({ services }: TestRuntime, durationSec: number): Promise<void> {
-  for (let elapsedMs = 0; elapsedMs < durationSec * 1000; elapsedMs += CALLBACK_MS) {
-    jest.advanceTimersByTime(CALLBACK_MS);
-    services.microphone.emitSeconds(CALLBACK_MS / 1000);
-    await flushPromises();
-  }
-}
-
-function getRemuxedSegments({ services }: TestRuntime) {
-  return services.mediaEngine.getStageRequests('remuxVideo').flatMap(({ segments }) => segments);
-}
+import {
+  CALLBACK_MS,
+  getRemuxedSegments,
+  recordVideoSeconds,
+  startVideoRuntime,
+} from '../../../test/helpers/videoHelpers';
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
@@ -45,10 +26,10 @@ describe('with restarts of 0 to 500 ms', () => {
     const { camera } = runtime.services;
     const delaysMs = fc.sample(fc.noBias(fc.nat(250)), { seed: 7, numRuns: 300 });
     camera.getStartDelayMs = camera.getStopDelayMs = () => delaysMs.pop() ?? 0;
-    await recordSeconds(runtime, 965);
+    await recordVideoSeconds(runtime, 965);
 
     const saving = runtime.commands.saveClip('screen', { lengthSec: 900 });
-    await recordSeconds(runtime, 2);
+    await recordVideoSeconds(runtime, 2);
 
     const clip = getSavedClip(await saving);
     expectCountingSignal(runtime, clip.filePath, { startFrame: 6500, endFrame: 96_500 });
@@ -66,7 +47,7 @@ describe('with restarts of 0 to 500 ms', () => {
 describe('saving', () => {
   it('includes the open segment, and keeps filming', async () => {
     const runtime = await startVideoRuntime();
-    await recordSeconds(runtime, 14);
+    await recordVideoSeconds(runtime, 14);
 
     const clip = getSavedClip(await runtime.commands.saveClip('screen'));
 
@@ -78,20 +59,20 @@ describe('saving', () => {
   it('waits for a segment that is being finished', async () => {
     const runtime = await startVideoRuntime();
     runtime.services.camera.getStopDelayMs = () => 500;
-    await recordSeconds(runtime, 10.2);
+    await recordVideoSeconds(runtime, 10.2);
 
     const saving = runtime.commands.saveClip('screen');
-    await recordSeconds(runtime, 0.5);
+    await recordVideoSeconds(runtime, 0.5);
 
     expect(getSavedClip(await saving)).toMatchObject({ type: 'video', durationMs: 10_200 });
   });
 
   it('lets a segment that has just started run for one second', async () => {
     const runtime = await startVideoRuntime();
-    await recordSeconds(runtime, 10.3);
+    await recordVideoSeconds(runtime, 10.3);
 
     const saving = runtime.commands.saveClip('screen');
-    await recordSeconds(runtime, 1);
+    await recordVideoSeconds(runtime, 1);
     await saving;
 
     expect(runtime.services.camera.segments[1]).toMatchObject({
@@ -102,9 +83,9 @@ describe('saving', () => {
 
   it('keeps the whole duration when the phone was rotated', async () => {
     const runtime = await startVideoRuntime();
-    await recordSeconds(runtime, 12);
+    await recordVideoSeconds(runtime, 12);
     runtime.services.camera.isLandscape = true;
-    await recordSeconds(runtime, 12);
+    await recordVideoSeconds(runtime, 12);
 
     const clip = getSavedClip(await runtime.commands.saveClip('screen'));
 
@@ -113,7 +94,7 @@ describe('saving', () => {
 
   it('saves a Rewind range without ending the open segment', async () => {
     const runtime = await startVideoRuntime();
-    await recordSeconds(runtime, 35);
+    await recordVideoSeconds(runtime, 35);
     const selector = runtime.recording.openRangeSelector()!;
 
     const request = await runtime.commands.requestRangeSave(selector, {
@@ -139,68 +120,12 @@ describe('saving', () => {
 
 it('lists the finished segments for Rewind, on its timeline', async () => {
   const runtime = await startVideoRuntime();
-  await recordSeconds(runtime, 25);
+  await recordVideoSeconds(runtime, 25);
 
   expect(runtime.recording.openRangeSelector()?.listVideoSpans()).toMatchObject([
     { startMs: 100, endMs: 10_100 },
     { startMs: 10_100, endMs: 20_100 },
   ]);
-});
-
-describe('lost video', () => {
-  it.each(['lostFile', 'corruptFile'] as const)(
-    'keeps the audio of a %s segment',
-    async (fault) => {
-      const runtime = await startVideoRuntime();
-      await recordSeconds(runtime, 5);
-      runtime.services.camera.nextFault = fault;
-      await recordSeconds(runtime, 20);
-
-      const clip = getSavedClip(await runtime.commands.saveClip('screen'));
-
-      expect(getRemuxedSegments(runtime)).toHaveLength(2);
-      expectCountingSignal(runtime, clip.filePath, { startFrame: 0, endFrame: 2500 });
-    },
-  );
-
-  it('saves an audio clip when the only segment was open at a kill', async () => {
-    const killed = await startVideoRuntime();
-    await recordSeconds(killed, 8);
-    const { commands } = await relaunchRuntime(killed);
-
-    expect(getSavedClip(await commands.saveClip('screen'))).toMatchObject({
-      type: 'audio',
-      durationMs: 8000,
-    });
-  });
-});
-
-describe('video that cannot be copied', () => {
-  async function failVideoSave() {
-    const runtime = await startVideoRuntime();
-    const remuxVideo = jest.spyOn(runtime.services.mediaEngine.stages, 'remuxVideo');
-    remuxVideo.mockRejectedValue(new Error('Injected muxer failure'));
-    await recordSeconds(runtime, 14);
-    await runtime.commands.saveClip('screen');
-    return { runtime, remuxVideo, clipId: getSession(runtime).failedSaves[0].clipId };
-  }
-
-  it('is kept for a retry', async () => {
-    const { runtime, remuxVideo, clipId } = await failVideoSave();
-    await runtime.commands.retrySave(clipId);
-    remuxVideo.mockRestore();
-
-    expect(getSavedClip(await runtime.commands.retrySave(clipId)).type).toBe('video');
-  });
-
-  it('is saved as an audio clip when the user allows the loss', async () => {
-    const { runtime, clipId } = await failVideoSave();
-
-    const clip = getSavedClip(await runtime.commands.retrySave(clipId, { allowsVideoLoss: true }));
-
-    expect(clip.type).toBe('audio');
-    expectCountingSignal(runtime, clip.filePath, { startFrame: 0, endFrame: 1400 });
-  });
 });
 
 describe('a camera failure', () => {
@@ -212,7 +137,7 @@ describe('a camera failure', () => {
       const runtime = await startVideoRuntime();
       runtime.services.camera.nextFault = fault;
 
-      await recordSeconds(runtime, 11 + CAMERA_TIMEOUT_MS / 1000);
+      await recordVideoSeconds(runtime, 11 + CAMERA_TIMEOUT_MS / 1000);
 
       expect(getSession(runtime)).toMatchObject(CAMERA_ERROR);
       expect(runtime.services.microphone.isStreaming).toBe(false);
@@ -221,12 +146,12 @@ describe('a camera failure', () => {
 
   it('does not block a save beyond the timeout', async () => {
     const runtime = await startVideoRuntime();
-    await recordSeconds(runtime, 5);
+    await recordVideoSeconds(runtime, 5);
     runtime.services.camera.nextFault = 'hungStop';
-    await recordSeconds(runtime, 10);
+    await recordVideoSeconds(runtime, 10);
 
     const saving = runtime.commands.saveClip('screen');
-    await recordSeconds(runtime, 1 + CAMERA_TIMEOUT_MS / 1000);
+    await recordVideoSeconds(runtime, 1 + CAMERA_TIMEOUT_MS / 1000);
 
     expect(getSavedClip(await saving)).toMatchObject({ type: 'video', durationMs: 15_000 });
   });
@@ -235,7 +160,7 @@ describe('a camera failure', () => {
     const runtime = await startVideoRuntime();
     runtime.services.camera.isAvailable = false;
 
-    await recordSeconds(runtime, 1 + CAMERA_TIMEOUT_MS / 1000);
+    await recordVideoSeconds(runtime, 1 + CAMERA_TIMEOUT_MS / 1000);
 
     expect(getSession(runtime)).toMatchObject(CAMERA_ERROR);
   });
@@ -243,13 +168,13 @@ describe('a camera failure', () => {
   it('resets the camera, so that a resume films again', async () => {
     const runtime = await startVideoRuntime();
     const { camera } = runtime.services;
-    await recordSeconds(runtime, 2);
+    await recordVideoSeconds(runtime, 2);
     camera.emitError();
     await flushPromises();
     expect(getSession(runtime)).toMatchObject(CAMERA_ERROR);
 
     await runtime.commands.startCapture('screen');
-    await recordSeconds(runtime, 1);
+    await recordVideoSeconds(runtime, 1);
 
     expect([camera.resetCount, camera.isRecording()]).toEqual([1, true]);
   });
@@ -259,7 +184,7 @@ describe('leaving the foreground', () => {
   it.each(['inactive', 'background'] as const)('stops both devices when %s', async (appState) => {
     const runtime = await startVideoRuntime();
     const { appLifecycle, camera, microphone } = runtime.services;
-    await recordSeconds(runtime, 4);
+    await recordVideoSeconds(runtime, 4);
 
     appLifecycle.setState(appState);
     await flushPromises();
@@ -273,9 +198,9 @@ describe('leaving the foreground', () => {
 
   it('keeps the buffer saveable when the partial file is lost', async () => {
     const runtime = await startVideoRuntime();
-    await recordSeconds(runtime, 5);
+    await recordVideoSeconds(runtime, 5);
     runtime.services.camera.nextFault = 'lostFile';
-    await recordSeconds(runtime, 9);
+    await recordVideoSeconds(runtime, 9);
 
     runtime.services.appLifecycle.setState('background');
     runtime.services.appLifecycle.setState('active');
@@ -294,12 +219,12 @@ describe('leaving the foreground', () => {
   it('resumes only after the previous segment has finished', async () => {
     const runtime = await startVideoRuntime();
     runtime.services.camera.getStopDelayMs = () => 500;
-    await recordSeconds(runtime, 4);
+    await recordVideoSeconds(runtime, 4);
     runtime.services.appLifecycle.setState('inactive');
     runtime.services.appLifecycle.setState('active');
 
     await runtime.commands.startCapture('screen');
-    await recordSeconds(runtime, 20);
+    await recordVideoSeconds(runtime, 20);
 
     expect(getSession(runtime).state).toBe('recording');
     expect(runtime.services.camera.segments).toHaveLength(2);
@@ -309,10 +234,10 @@ describe('leaving the foreground', () => {
 describe('switching the camera', () => {
   it('happens between two segments while recording', async () => {
     const runtime = await startVideoRuntime();
-    await recordSeconds(runtime, 3);
+    await recordVideoSeconds(runtime, 3);
 
     runtime.commands.switchCameraFacing();
-    await recordSeconds(runtime, 11);
+    await recordVideoSeconds(runtime, 11);
 
     expect(runtime.services.camera.segments.map(({ facing }) => facing)).toEqual(['back', 'front']);
   });

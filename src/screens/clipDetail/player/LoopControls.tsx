@@ -6,10 +6,11 @@ import type { IconSymbol } from '../../../components/icons';
 import { Pill } from '../../../components/Pill';
 import { formatDuration, formatSpokenDuration } from '../../../i18n/formatDuration';
 import { moveLoopPoint } from '../../../playback/moveLoopPoint';
-import type { PlaybackRange, PlaybackSource } from '../../../playback/PlaybackState';
+import type { PlaybackSource } from '../../../playback/PlaybackState';
 import { useSourceState } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
 import { createStylesHook } from '../../../theme/useColors';
+import type { TimeRange } from '../../../media/RenderPlan';
 
 const LOOP_ICON: IconSymbol = { ios: 'repeat', android: 'repeat' };
 
@@ -44,7 +45,7 @@ export function LoopRangeControls({ source }: Props) {
 
   const bounds = range ?? { startMs: 0, endMs: source.durationMs };
 
-  function renderPointButton(point: keyof PlaybackRange, isSet: boolean) {
+  function renderPointButton(point: keyof TimeRange, isSet: boolean) {
     function movePointToPlayhead(): void {
       const { positionMs } = playback.store.getState();
       const movedRange = moveLoopPoint(range, point, positionMs, source.durationMs);
