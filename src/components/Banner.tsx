@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   message: { flex: 1 },
-  actions: { flexDirection: 'row' },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 8, justifyContent: 'center' },
   actionLabel: { fontWeight: '600' },
 });

@@ -1,6 +1,9 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
-/** Android's symbol font has outlines only, so a solid icon gives a path in a 24 × 24 box instead. */
+/**
+ * `ios` must exist in SF Symbols 4: iOS 16 draws nothing for a newer name. Android's symbol font has
+ * outlines only, so a solid icon gives a path in a 24 × 24 box instead.
+ */
 export type IconSymbol = { ios: SFSymbol } & ({ android: AndroidSymbol } | { solidPath: string });
 
 export const ICONS = {

@@ -76,3 +76,16 @@ test('Record: stale buffer', async ({ page }) => {
   await expect(page.getByText('Keep your earlier recording?')).toBeVisible();
   await captureScreen(page, 'record-stale-buffer', { hasSizeVariants: true });
 });
+
+test('Record: failed video save', async ({ page }) => {
+  await openScenario(page, 'video');
+  await page.evaluate(() => {
+    const { mediaEngine } = window.previewSession.services;
+    mediaEngine.failNextCall('encodeAudio');
+    mediaEngine.failNextCall('encodeAudio');
+  });
+  await page.getByRole('button', { name: 'Save Clip' }).click();
+  await page.getByText('Nothing is lost').click();
+  await expect(page.getByRole('button', { name: 'Save Anyway' })).toBeVisible();
+  await captureScreen(page, 'record-video-failed-save', { hasSizeVariants: true });
+});

@@ -52,3 +52,11 @@ test('the single row of lengths opens at the selected one', async ({ page }) => 
 
   await expect(page.getByRole('radio', { name: '15 minutes' })).toBeInViewport({ ratio: 1 });
 });
+
+test('the field of a dialog needs no tap', async ({ page }) => {
+  await openScenario(page, 'empty');
+
+  await page.getByRole('radio', { name: 'Custom' }).click();
+
+  await expect(page.getByRole('textbox')).toBeFocused();
+});

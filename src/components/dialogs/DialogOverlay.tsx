@@ -1,7 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { Easing, FadeIn } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DOUBLE_TAP_INTERVAL_MS, MOTION_BEZIER, MOTION_DURATION_MS } from '../../theme/tokens';
@@ -15,19 +20,25 @@ type Props = {
   children: ReactNode;
 };
 
+const FADE_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.bezier(...MOTION_BEZIER) };
+
 /** The scrim behind one dialog. It centers the dialog above the keyboard. */
 export function DialogOverlay({ isCovered = false, onDismiss, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  // An `entering` animation would hide the dialog at first, when its field takes the focus.
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, FADE_TIMING)), [opacity]);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
-      entering={FadeIn.duration(MOTION_DURATION_MS).easing(Easing.bezier(...MOTION_BEZIER))}
       accessibilityViewIsModal={!isCovered}
       onAccessibilityEscape={onDismiss}
       style={[
         styles.overlay,
+        fadeStyle,
         isCovered && styles.coveredOverlay,
         {
           backgroundColor: colors.scrimFill,

@@ -66,6 +66,8 @@ export const record = {
     lowStorage: 'Storage is almost full. Free up space to keep saving clips.',
     notificationsDenied:
       'Notifications are off, so the lock screen won’t show Save Clip. Recording still works.',
+    hide: 'Hide',
+    saveAnyway: 'Save Anyway',
     failedSave: {
       unknown: 'Couldn’t save your {{length}} clip from {{time}}. It’s still here.',
       insufficientStorage:
@@ -80,6 +82,11 @@ export const record = {
     discardSave: {
       title: 'Discard this clip?',
       message: 'It hasn’t been saved, and can’t be brought back.',
+    },
+    partialSave: {
+      title: 'Save what’s possible?',
+      message:
+        'All of the sound is kept. Video that can’t be saved is left out, so this may become an audio clip.',
     },
     switchMode: {
       title: 'Start over in {{mode}}?',

@@ -15,7 +15,7 @@ export const rewind = {
   previousMarker: 'Previous marker',
   nextMarker: 'Next marker',
   save: 'Save Selection',
-  overLimit: 'Clips over {{length}} are part of Premium. Shorten the selection, or unlock it.',
+  overLimit: 'Over {{length}} needs Premium',
   noBuffer: {
     title: 'Nothing to rewind yet',
     message: 'Start recording, then come back to listen and save any part of the last 15 minutes.',

@@ -24,7 +24,7 @@ export const settings = {
   privacy: {
     recordings: {
       title: 'Your recordings',
-      text: 'Clips, notes and transcripts are stored on this phone. Aftertake has no account, no ads and no analytics. A clip leaves the app when you share it.',
+      text: 'Clips, notes and transcripts are stored on this phone. Aftertake has no account, no ads and no analytics of its own. A clip leaves the app when you share it.',
     },
     buffer: {
       title: 'The last 15 minutes',
@@ -32,7 +32,7 @@ export const settings = {
     },
     assistant: {
       title: 'Transcripts and assistant',
-      text: 'Speech is turned into text on this phone, or not at all. If you turn on the cloud assistant, it receives the text of a transcript when you ask for a title, summary or action items. It never receives audio.',
+      text: 'Speech is turned into text on this phone, or not at all. If you turn on the cloud assistant, it receives the text of a transcript when you ask for a title, summary or action items. It never receives audio. On Android, Google’s built-in assistant model reports usage statistics to Google, without your words.',
     },
     backups: {
       title: 'Backups',

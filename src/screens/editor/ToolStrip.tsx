@@ -12,9 +12,12 @@ import { createStylesHook } from '../../theme/useColors';
 const TOOL_ICONS: Record<EditTool, IconSymbol> = {
   trim: { ios: 'crop', android: 'crop' },
   cut: ICONS.edit,
-  fade: { ios: 'righttriangle', android: 'signal_cellular_null' },
+  fade: {
+    ios: 'point.topleft.down.curvedto.point.bottomright.up',
+    android: 'signal_cellular_null',
+  },
   volume: { ios: 'speaker.wave.2', android: 'volume_up' },
-  speed: { ios: 'gauge.with.needle', android: 'speed' },
+  speed: { ios: 'speedometer', android: 'speed' },
   cleanup: ICONS.assistant,
   join: { ios: 'link.badge.plus', android: 'add_link' },
   extractAudio: ICONS.waveform,

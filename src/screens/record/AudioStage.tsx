@@ -43,7 +43,7 @@ export function AudioStage({ isCompact }: { isCompact: boolean }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  readout: { paddingTop: 18, paddingBottom: 16, alignItems: 'center' },
+  readout: { paddingTop: 24, paddingBottom: 14, alignItems: 'center' },
   compactReadout: { paddingTop: 8, paddingBottom: 6 },
   band: {
     flexGrow: 1,

@@ -1,13 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FailedSaveBanner } from './FailedSaveBanner';
 import { Banner } from '../../components/Banner';
-import { useDialogs } from '../../components/dialogs/useDialogs';
-import { showWriteFailureToast } from '../../components/toast/showToast';
-import { formatTimeOfDay } from '../../i18n/formatDate';
-import { formatDuration } from '../../i18n/formatDuration';
 import { usePermissionStatus } from '../../permissions/usePermissionStatus';
-import type { FailedSave } from '../../recording/RecorderSession';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '../../theme/tokens';
@@ -18,8 +15,11 @@ export function RecordNotices() {
   const styles = useStyles();
   const { openSystemSettings } = useRuntime().permissions;
   const { state, failedSaves, isStorageLow } = useRecorderSession();
+  const [isNotificationNoticeHidden, setIsNotificationNoticeHidden] = useState(false);
   const explainsNotifications =
-    usePermissionStatus('notifications') === 'denied' && state !== 'idle';
+    usePermissionStatus('notifications') === 'denied' &&
+    state !== 'idle' &&
+    !isNotificationNoticeHidden;
   if (failedSaves.length === 0 && !isStorageLow && !explainsNotifications) return null;
 
   return (
@@ -32,43 +32,14 @@ export function RecordNotices() {
         {explainsNotifications && (
           <Banner
             message={t('notices.notificationsDenied')}
-            actions={[{ label: t('common:openSettings'), onPress: openSystemSettings }]}
+            actions={[
+              { label: t('notices.hide'), onPress: () => setIsNotificationNoticeHidden(true) },
+              { label: t('common:openSettings'), onPress: openSystemSettings },
+            ]}
           />
         )}
       </View>
     </View>
-  );
-}
-
-function FailedSaveBanner({ clipId, durationMs, capturedAt, reason }: FailedSave) {
-  const { t } = useTranslation(['record', 'common']);
-  const { commands } = useRuntime();
-  const dialogs = useDialogs();
-
-  async function discardSave(): Promise<void> {
-    const isConfirmed = await dialogs.confirmAction({
-      title: t('dialogs.discardSave.title'),
-      message: t('dialogs.discardSave.message'),
-      confirmLabel: t('common:discard'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const { status } = await commands.discardFailedSave(clipId);
-    if (status === 'requestFailed') showWriteFailureToast();
-  }
-
-  return (
-    <Banner
-      tone="error"
-      message={t(`notices.failedSave.${reason}`, {
-        length: formatDuration(durationMs),
-        time: formatTimeOfDay(new Date(capturedAt)),
-      })}
-      actions={[
-        { label: t('common:discard'), onPress: discardSave },
-        { label: t('common:retry'), onPress: () => void commands.retrySave(clipId) },
-      ]}
-    />
   );
 }
 

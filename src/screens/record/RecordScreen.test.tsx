@@ -239,3 +239,13 @@ describe('denied microphone', () => {
     expect(screen.queryByText('The microphone is off')).toBeNull();
   });
 });
+
+test('hides the notice about denied notifications on request', async () => {
+  const services = await createTestServices();
+  services.permissionService.statuses.notifications = 'denied';
+  await renderRecordingApp(5, { services });
+
+  await pressControl('button', 'Hide');
+
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+});

@@ -50,6 +50,20 @@ test('explains the missing picture before the camera permission is requested', a
   expect(screen.getByText('Tap Record, then allow the camera.')).toBeOnTheScreen();
 });
 
+test('keeps the audio of a failed save on Save Anyway', async () => {
+  const { runtime, services } = await renderVideoApp();
+  jest
+    .spyOn(services.mediaEngine.stages, 'remuxVideo')
+    .mockRejectedValue(new Error('Muxer failure'));
+  await startRecordingFor(services, 14);
+  await pressControl('button', /Save Clip/);
+
+  await pressControl('button', 'Save Anyway');
+  await pressControl('button', 'Save');
+
+  expect(await runtime.clips.listClips()).toMatchObject([{ type: 'audio' }]);
+});
+
 describe('on another tab, the camera view', () => {
   test('stays mounted while it records', async () => {
     const { services } = await renderVideoApp();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTierLimits } from '../../billing/useTierLimits';
 import { useDialogs } from '../../components/dialogs/useDialogs';
-import { formatDuration } from '../../i18n/formatDuration';
+import { formatPosition } from '../../i18n/formatDuration';
 import { useRuntime } from '../../RuntimeContext';
 import { useVideoConsent } from './useVideoConsent';
 
@@ -22,7 +22,7 @@ export function useStartRecording(): () => Promise<void> {
       buttons: [
         {
           value: 'save',
-          label: t('dialogs.staleBuffer.save', { length: formatDuration(saveableMs) }),
+          label: t('dialogs.staleBuffer.save', { length: formatPosition(saveableMs) }),
         },
         { value: 'discard', label: t('common:discard'), variant: 'destructive' },
         { value: null, label: t('common:cancel'), variant: 'neutral' },

@@ -7,7 +7,6 @@ import { RewindControls } from './RewindControls';
 import { getFinalRange, moveEdge } from './selectionRules';
 import { SelectionSummary } from './SelectionSummary';
 import { useTierLimits } from '../../billing/useTierLimits';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useCloseScreen } from '../../components/useCloseScreen';
 import { ICONS } from '../../components/icons';
@@ -24,7 +23,6 @@ import type { PreviewContent } from '../../editing/preview/PreviewPlayer';
 import { usePreviewPlayer } from '../../editing/preview/usePreviewPlayer';
 import { createIdentityTimeMap } from '../../editing/TimeMap';
 import { getRangeLengthMs } from '../../editing/timeRanges';
-import { formatClipLength } from '../../i18n/formatDuration';
 import type { BufferRangeSelector } from '../../recording/BufferRangeSelector';
 import { useRuntime } from '../../RuntimeContext';
 import { SCREEN_PADDING } from '../../theme/tokens';
@@ -79,7 +77,12 @@ export function BufferSelection({ selector }: { selector: BufferRangeSelector })
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <SelectionSummary range={range} hasVideo={hasVideo} formatTime={formatTime} />
+        <SelectionSummary
+          range={range}
+          exceededLimitSec={isOverLimit ? maximumClipSec : null}
+          hasVideo={hasVideo}
+          formatTime={formatTime}
+        />
         {hasVideo && <PreviewVideo preview={preview} spans={videoSpans} />}
         <Timeline
           preview={preview}
@@ -92,13 +95,6 @@ export function BufferSelection({ selector }: { selector: BufferRangeSelector })
           initialVisibleRange={getFinalRange(durationMs, initialLengthMs * INITIAL_VISIBLE_FACTOR)}
           describeTime={formatTime}
         />
-        {isOverLimit && (
-          <Banner
-            tone="warning"
-            style={styles.banner}
-            message={t('overLimit', { length: formatClipLength(maximumClipSec) })}
-          />
-        )}
       </ScrollView>
       <RewindControls
         preview={preview}
@@ -131,6 +127,5 @@ function readTimelineData(selector: BufferRangeSelector) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  banner: { marginHorizontal: SCREEN_PADDING, marginBottom: 4 },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12 },
 });

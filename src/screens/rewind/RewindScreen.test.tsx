@@ -107,14 +107,25 @@ describe('saving', () => {
     expect(screen.getByRole('button', { name: 'Save Selection' })).toBeEnabled();
   });
 
-  async function saveOverFreeLimit() {
+  async function selectOverFreeLimit() {
     const app = await renderRewind(400, { isPremium: false });
     await pressButton('Zoom out');
     await pressButton('Zoom out');
     await dragTimeline(370 / 400, 0);
+    return app;
+  }
+
+  async function saveOverFreeLimit() {
+    const app = await selectOverFreeLimit();
     await pressButton('Save Selection, Premium');
     return app;
   }
+
+  test('over the free limit it names the limit', async () => {
+    await selectOverFreeLimit();
+
+    expect(screen.getByText('Over 5 min needs Premium')).toBeOnTheScreen();
+  });
 
   test('over the free limit it opens the paywall and saves nothing', async () => {
     const { runtime, getPathname } = await saveOverFreeLimit();

@@ -4,16 +4,22 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { getRangeLengthMs } from '../../editing/timeRanges';
-import { formatSpokenDuration, formatTimer } from '../../i18n/formatDuration';
+import { formatClipLength, formatSpokenDuration, formatTimer } from '../../i18n/formatDuration';
 import type { TimeRange } from '../../media/RenderPlan';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { COMPACT_TEXT_SCALE } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
 
-type Props = { range: TimeRange; hasVideo: boolean; formatTime: (timeMs: number) => string };
+type Props = {
+  range: TimeRange;
+  /** The tier's maximum length, when `range` is longer. */
+  exceededLimitSec: number | null;
+  hasVideo: boolean;
+  formatTime: (timeMs: number) => string;
+};
 
 /** The recorder's state, the selection's length and its wall-clock times. */
-export function SelectionSummary({ range, hasVideo, formatTime }: Props) {
+export function SelectionSummary({ range, exceededLimitSec, hasVideo, formatTime }: Props) {
   const { t } = useTranslation('rewind');
   const styles = useStyles();
   const { state } = useRecorderSession();
@@ -40,13 +46,16 @@ export function SelectionSummary({ range, hasVideo, formatTime }: Props) {
       >
         {formatTimer(Math.round(lengthMs / 1000) * 1000)}
       </AppText>
+      {/* The warning replaces the times, so that the timeline keeps its size during a drag. */}
       <AppText
         variant="secondary"
-        color="secondaryLabelColor"
+        color={exceededLimitSec ? 'warningLabelColor' : 'secondaryLabelColor'}
         maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
         style={styles.times}
       >
-        {t('timeRange', { start: formatTime(range.startMs), end: formatTime(range.endMs) })}
+        {exceededLimitSec
+          ? t('overLimit', { length: formatClipLength(exceededLimitSec) })
+          : t('timeRange', { start: formatTime(range.startMs), end: formatTime(range.endMs) })}
       </AppText>
     </View>
   );
