@@ -2,7 +2,7 @@ import type { Scenario } from './Scenario';
 import type { Runtime } from '../../src/startRuntime';
 import { SAMPLE_CLIP_IDS } from '../samples/sampleClipData';
 
-export const EDITED_CLIP_ID = 'sample-edited';
+const EDITED_CLIP_ID = 'sample-edited';
 
 async function getBridgeClip({ clips }: Runtime) {
   const clip = await clips.getClip(SAMPLE_CLIP_IDS.bridge);

@@ -37,6 +37,9 @@ async function decodeVideoTrack(bytes: Uint8Array<ArrayBuffer>) {
     const jpeg = await canvas.convertToBlob({ type: 'image/jpeg' });
     return { width, height, durationSeconds, thumbnail: new Uint8Array(await jpeg.arrayBuffer()) };
   } finally {
+    // An element that is still buffering would request the revoked URL, and log an error.
+    video.removeAttribute('src');
+    video.load();
     URL.revokeObjectURL(url);
   }
 }

@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ExpoVideoPlayer } from './createExpoVideoPlayer';
@@ -7,10 +7,12 @@ import type { VideoViewProps } from '../../playback/PlaybackServices';
 
 export function ExpoVideoView({ player, isFullScreen, onFullScreenExit }: VideoViewProps) {
   const viewRef = useRef<VideoView>(null);
+  // A call from the commit that creates the view can precede its native mount, and would reject.
+  const [hasLayout, setHasLayout] = useState(false);
 
   useEffect(() => {
-    if (isFullScreen) viewRef.current?.enterFullscreen().catch(onFullScreenExit);
-  }, [isFullScreen, onFullScreenExit]);
+    if (isFullScreen && hasLayout) viewRef.current?.enterFullscreen().catch(onFullScreenExit);
+  }, [isFullScreen, hasLayout, onFullScreenExit]);
 
   return (
     <VideoView
@@ -22,6 +24,7 @@ export function ExpoVideoView({ player, isFullScreen, onFullScreenExit }: VideoV
       surfaceType="textureView"
       allowsVideoFrameAnalysis={false}
       onFullscreenExit={onFullScreenExit}
+      onLayout={() => setHasLayout(true)}
       style={StyleSheet.absoluteFill}
     />
   );

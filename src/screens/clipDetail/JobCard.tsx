@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useIosAnnouncement } from '../../components/useIosAnnouncement';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook, useColors } from '../../theme/useColors';
 
@@ -19,6 +20,7 @@ export function JobCard({ label, fraction = 0, onCancel }: Props) {
   const { t } = useTranslation(['common', 'transcript']);
   const colors = useColors();
   const styles = useStyles();
+  useIosAnnouncement(label);
   return (
     <View style={styles.card}>
       {fraction === 0 && (

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { reportWriteFailure } from '../../components/toast/showToast';
+import { useRuntime } from '../../RuntimeContext';
 
 /** Each write refetches the library, so a burst of keystrokes becomes one write. */
 const DEBOUNCE_MS = 300;
@@ -13,6 +14,7 @@ type Options = {
 
 /** Saves text as it is typed, and at the latest on unmount. A failed write keeps the draft. */
 export function useAutosavedText({ storedText, isEditing, saveText }: Options) {
+  const { appLifecycle } = useRuntime().services;
   const [draft, setDraft] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [previousStoredText, setPreviousStoredText] = useState(storedText);
@@ -41,6 +43,9 @@ export function useAutosavedText({ storedText, isEditing, saveText }: Options) {
     const timeout = setTimeout(flushText, DEBOUNCE_MS);
     return () => clearTimeout(timeout);
   }, [draft, flushText]);
+
+  // Android pauses the debounce timer in the background, where the process can be killed.
+  useEffect(() => appLifecycle.addStateListener(() => void flushText()), [appLifecycle, flushText]);
 
   useEffect(
     () => () => {

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { closeClipSheet } from './ClipSheet';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { useCloseClipSheet } from './ClipSheet';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { useClipDeletion } from '../library/useClipDeletion';
 import type { Clip } from '../../clips/Clip';
 import { ICONS, type IconSymbol } from '../../components/icons';
@@ -27,8 +27,9 @@ export type ClipAction = {
 export function useClipActions(clip: Clip, isFileMissing: boolean): ClipAction[] {
   const { t } = useTranslation(['clipDetail', 'common']);
   const { clips, playback } = useRuntime();
+  const closeSheet = useCloseClipSheet();
   // Closing first keeps "Clip not found" from appearing during the sheet's animation.
-  const deleteIfConfirmed = useClipDeletion({ onConfirm: closeClipSheet });
+  const deleteIfConfirmed = useClipDeletion({ onConfirm: closeSheet });
   const editorGate = usePremiumGate('editor');
 
   function showFailure(title: string, error: unknown): void {

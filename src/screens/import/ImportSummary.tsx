@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatImportProgress } from './formatImportProgress';
 import type { ImportCounts } from '../../clips/importing/ImportItem';
 import { AppText } from '../../components/AppText';
+import { useIosAnnouncement } from '../../components/useIosAnnouncement';
 import { SCREEN_PADDING } from '../../theme/tokens';
 
 type Props = { counts: ImportCounts };
@@ -29,14 +29,10 @@ export function ImportSummary({ counts }: Props) {
 
   const title = getTitle();
   const message = getMessage();
-  // iOS has no live regions.
-  const announcement = pendingCount > 0 ? title : `${title}. ${message}`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useIosAnnouncement(pendingCount > 0 ? title : `${title}. ${message}`);
 
   return (
-    <View style={styles.summary}>
+    <View aria-live="polite" style={styles.summary}>
       <AppText role="heading" aria-level={2} variant="title">
         {title}
       </AppText>

@@ -10,7 +10,7 @@ import {
   searchClips,
 } from '../../../test/helpers/libraryScreen';
 import { flushUpdates } from '../../../test/helpers/renderApp';
-import { pressButton, pressElement } from '../../../test/helpers/userActions';
+import { pressButton, pressControl, pressElement } from '../../../test/helpers/userActions';
 
 const TALK = {
   title: 'Talk',
@@ -53,6 +53,22 @@ describe('list', () => {
     await pressElement(getClipRow('Talk'));
 
     expect(getPathname()).toBe(`/clip/${clips[0].id}`);
+  });
+
+  it('returns from a double tap on Clip Detail’s Close', async () => {
+    const { getPathname } = await renderLibrary([TALK]);
+    await pressControl('tab', 'Record');
+    await pressControl('tab', 'Library');
+    await pressElement(getClipRow('Talk'));
+    const closeButton = screen.getByRole('button', { name: 'Close' });
+
+    act(() => {
+      fireEvent.press(closeButton);
+      fireEvent.press(closeButton);
+    });
+    await flushUpdates();
+
+    expect(getPathname()).toBe('/library');
   });
 
   it('lists a clip whose file is missing, without a play button', async () => {

@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import type { ClipListItem } from '../../clips/search/readClipPage';
+import { useAndroidBack } from '../../components/useAndroidBack';
 
 export type ClipSelection = ReturnType<typeof useClipSelection>;
 
@@ -22,22 +21,14 @@ export function useClipSelection(items: readonly ClipListItem[] | undefined) {
     );
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setClipIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  const endSelection = useCallback(() => setClipIds(null), []);
+  useAndroidBack(isActive ? endSelection : undefined);
 
   return {
     isActive,
     clips,
     toggleClip,
     startSelection: () => setClipIds([]),
-    endSelection: () => setClipIds(null),
+    endSelection,
   };
 }

@@ -32,6 +32,16 @@ describe('notes', () => {
     expect(await readClip()).toMatchObject({ notes: 'Check the venue' });
   });
 
+  it('are saved at once when the app leaves the foreground', async () => {
+    const { services, readClip } = await renderClipDetail();
+    typeNotes('Check the venue');
+
+    act(() => services.appLifecycle.setState('background'));
+    await flushUpdates(0);
+
+    expect(await readClip()).toMatchObject({ notes: 'Check the venue' });
+  });
+
   it('are kept for a retry after a failed write', async () => {
     const { runtime, readClip } = await renderClipDetail();
     jest.spyOn(runtime.database, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_FULL'));

@@ -16,7 +16,7 @@ import { usePlaybackPositionMs } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useColors';
-import { useDoubleTapGuard } from '../useDoubleTapGuard';
+import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
 
 type Props = { clip: Clip; isFileMissing: boolean };
 

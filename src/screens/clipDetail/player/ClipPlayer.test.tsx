@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, type ScaledSize } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { flushUpdates } from '../../../../test/helpers/renderApp';
@@ -8,6 +8,11 @@ import { pressButton, pressControl } from '../../../../test/helpers/userActions'
 
 function getWaveform() {
   return screen.getByRole('adjustable', { name: 'Playback position' });
+}
+
+async function resizeWindow(window: ScaledSize): Promise<void> {
+  act(() => Dimensions.set({ window }));
+  await flushUpdates();
 }
 
 it('shows the elapsed and remaining time of the playing clip', async () => {
@@ -125,9 +130,9 @@ it('stays in full screen when the window rotates', async () => {
   await renderClipDetail({ clip: { type: 'video' }, query: '?tab=transcript' });
   await pressButton('Full screen');
 
-  act(() => Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }));
+  await resizeWindow({ ...portraitWindow, width: 844, height: 390 });
   const videoView = screen.queryByTestId('full-screen-video', { includeHiddenElements: true });
-  act(() => Dimensions.set({ window: portraitWindow }));
+  await resizeWindow(portraitWindow);
 
   expect(videoView).not.toBeNull();
 });

@@ -34,7 +34,11 @@ export function ClipPlayer({ clip, startMs, layout }: Props) {
     <View style={styles.player}>
       {clip.type === 'video' && (
         // Stays mounted at a height of 0: rotating in full screen can select the compact layout.
-        <View aria-hidden={videoHeight === 0} style={videoHeight > 0 && styles.video}>
+        <View
+          collapsable={false}
+          aria-hidden={videoHeight === 0}
+          style={videoHeight > 0 && styles.video}
+        >
           <VideoFrame
             source={source}
             thumbnailPath={clip.thumbnailPath}

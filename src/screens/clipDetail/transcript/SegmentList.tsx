@@ -6,7 +6,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SegmentRow } from './SegmentRow';
 import { TranscriptToolbar } from './TranscriptToolbar';
 import type { Clip, TranscriptSegment } from '../../../clips/Clip';
-import { useLayoutSize } from '../../../components/useLayoutSize';
 import { getClipSource } from '../../../playback/PlaybackState';
 import { useSourceState } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
@@ -26,7 +25,6 @@ export function SegmentList({ clip, segments }: Props) {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TranscriptSegment>>(null);
   const followedIndexRef = useRef<number | null>(null);
-  const { height: listHeight, onLayout } = useLayoutSize();
   const [isLoaded, setIsLoaded] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
   const currentIndex = useSourceState(clip.id, ({ positionMs }) =>
@@ -43,7 +41,7 @@ export function SegmentList({ clip, segments }: Props) {
       viewPosition: CURRENT_ROW_VIEW_POSITION,
       animated: !isMotionReduced && distance <= MAXIMUM_ANIMATED_ROW_COUNT,
     });
-  }, [currentIndex, isFollowing, isLoaded, isMotionReduced, listHeight]);
+  }, [currentIndex, isFollowing, isLoaded, isMotionReduced]);
 
   const playFrom = useCallback(
     (startMs: number) => {
@@ -73,7 +71,6 @@ export function SegmentList({ clip, segments }: Props) {
             onPress={playFrom}
           />
         )}
-        onLayout={onLayout}
         onLoad={() => setIsLoaded(true)}
         onScrollBeginDrag={() => setIsFollowing(false)}
         contentContainerStyle={styles.content}

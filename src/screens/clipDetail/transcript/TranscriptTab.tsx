@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Clip } from '../../../clips/Clip';
 import { useTranscriptSegments } from '../../../clips/clipQueries';
@@ -28,12 +28,16 @@ export function TranscriptTab({ clip }: Props) {
 
 function TranscriptContent({ clip }: Props) {
   const { t } = useTranslation(['transcript', 'common']);
+  const { width: windowWidth } = useWindowDimensions();
   const job = useTranscriptionJob(clip.id);
   const failureReason = useTranscriptionFailureReason(clip.id);
   const { data: segments, isError, isFetching, refetch } = useTranscriptSegments(clip.id);
 
   if (job) return <TranscriptionProgress clipId={clip.id} job={job} />;
-  if (segments?.length) return <SegmentList clip={clip} segments={segments} />;
+  if (segments?.length) {
+    // A rotation rewraps every row, so the list remounts and finds the current segment again.
+    return <SegmentList key={windowWidth} clip={clip} segments={segments} />;
+  }
   if (isError) {
     return (
       <EmptyState title={t('loadFailed.title')} message={t('loadFailed.message')}>

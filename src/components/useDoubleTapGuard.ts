@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
+import { DOUBLE_TAP_INTERVAL_MS } from '../theme/tokens';
 
 /** Returns `action` wrapped so that a double tap runs it once, even when it finishes between taps. */
 export function useDoubleTapGuard(action: () => void): () => void {
