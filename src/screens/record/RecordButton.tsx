@@ -1,9 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Touchable } from '../../components/Touchable';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../theme/tokens';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { createStylesHook } from '../../theme/useColors';
 
 type Props = { action: 'start' | 'stop' | 'resume'; size: number; onPress: () => void };
@@ -12,16 +11,8 @@ export function RecordButton({ action, size, onPress }: Props) {
   const { t } = useTranslation('record');
   const styles = useStyles();
   const innerSize = action === 'stop' ? size / 3 : size - 16;
-  const lastPressMsRef = useRef(-Infinity);
-
-  /** A double tap on Stop would otherwise start a recording, which replaces the buffer. */
-  function handlePress(): void {
-    const nowMs = performance.now();
-    if (nowMs - lastPressMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressMsRef.current = nowMs;
-    onPress();
-  }
-
+  // A double tap on Stop would otherwise start a recording, which replaces the buffer.
+  const handlePress = useDoubleTapGuard(onPress);
   return (
     <Touchable
       aria-label={t(`buttons.${action}`)}
