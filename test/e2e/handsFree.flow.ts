@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { DESKTOP } from './helpers/emulateDevice';
 import { expect, openScenario, test } from './helpers/fixtures';
 
-test.use({ viewport: { width: 1200, height: 900 } });
+test.use({ device: DESKTOP });
 
 async function openPanel(page: Page) {
   await openScenario(page, 'empty');

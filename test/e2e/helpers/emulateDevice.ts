@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 export const PHONE = { width: 390, height: 844, insets: { top: 50, bottom: 24 } };
 export const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 export const TABLET = { width: 820, height: 1180, insets: { top: 24, bottom: 20 } };
+export const DESKTOP = { width: 1200, height: 900, insets: { top: 0, bottom: 0 } };
 
 export async function emulateDevice(
   page: Page,

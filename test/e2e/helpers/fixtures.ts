@@ -12,14 +12,15 @@ declare global {
 }
 
 /** Fails a test whose page logs an error or a warning, or throws. */
-export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
+export const test = baseTest.extend<{ device: typeof PHONE }>({
+  device: [PHONE, { option: true }],
+  page: async ({ page, device }, runTest) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) problems.push(message.text());
     });
-    await emulateDevice(page, PHONE);
+    await emulateDevice(page, device);
     await runTest(page);
     expect(problems).toEqual([]);
   },
