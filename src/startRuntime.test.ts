@@ -1,7 +1,11 @@
 import { createFakeAudio } from '../dev/fakes/media/fakeMediaFiles';
 import { addTestClip } from '../test/helpers/addTestClip';
 import { createTestServices } from '../test/helpers/createTestServices';
-import { flushPromises, startRecordingRuntime } from '../test/helpers/recordingHelpers';
+import {
+  flushPromises,
+  relaunchRuntime,
+  startRecordingRuntime,
+} from '../test/helpers/recordingHelpers';
 import { startTestRuntime } from '../test/helpers/startTestRuntime';
 
 function throwDeviceError(): never {
@@ -93,3 +97,21 @@ test('recovers an orphaned file without delaying the start', async () => {
 
   expect(await clips.listClips()).toMatchObject([{ filePath: 'clips/orphan.m4a' }]);
 }, 5000);
+
+test('excludes the buffer and temporary files from backups', async () => {
+  const { audioSession, fileStore } = (await startTestRuntime()).services;
+
+  expect(audioSession.backupExcludedUris.map(fileStore.getPath)).toEqual(['temporary', 'buffer']);
+});
+
+test('does not recover the file of a deleted clip', async () => {
+  const runtime = await startTestRuntime();
+  const { id } = await addTestClip(runtime);
+  jest.spyOn(runtime.services.fileStore, 'deletePath').mockImplementation(throwDeviceError);
+  await runtime.clips.deleteClips([id]);
+
+  const { clips } = await relaunchRuntime(runtime);
+  await flushPromises();
+
+  expect(await clips.listClips()).toEqual([]);
+});

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AssistantServices } from './AssistantServices';
 import type { AssistantCapabilities } from './getAssistantMode';
 import type { AppLifecycle } from '../utils/AppLifecycle';
+import type { SettingsRepository } from '../settings/loadSettings';
 
 export type CapabilityMonitor = {
   store: StoreApi<AssistantCapabilities>;
@@ -11,6 +12,7 @@ export type CapabilityMonitor = {
 
 export function monitorCapabilities(
   services: AssistantServices & { appLifecycle: AppLifecycle },
+  settings: SettingsRepository,
 ): CapabilityMonitor {
   const { deviceAssistant, cloudAssistant, networkMonitor, appLifecycle } = services;
   const store = createStore<AssistantCapabilities>(() => ({
@@ -20,6 +22,8 @@ export function monitorCapabilities(
   }));
 
   async function refreshCapabilities(): Promise<void> {
+    // Android's ML Kit sends usage metrics to Google whenever it is called.
+    if (!settings.store.getState().assistantEnabled) return;
     const [availability, isOnline] = await Promise.all([
       // ML Kit rejects on a device without AICore.
       deviceAssistant.getAvailability().catch(() => 'unavailable'),
@@ -34,6 +38,10 @@ export function monitorCapabilities(
   // The user can turn the system's model on or off while the app is in the background.
   appLifecycle.addStateListener((state) => {
     if (state === 'active') void refreshCapabilities();
+  });
+
+  settings.store.subscribe(({ assistantEnabled }, previous) => {
+    if (assistantEnabled !== previous.assistantEnabled) void refreshCapabilities();
   });
 
   return { store, refreshCapabilities };

@@ -3,6 +3,7 @@ import { FAKE_SUMMARY, FAKE_TITLE, FakeAssistant } from '../../test/fakes/assist
 import { addTestClip, type TestClipOptions } from '../../test/helpers/addTestClip';
 import { createTestServices } from '../../test/helpers/createTestServices';
 import { startTestRuntime } from '../../test/helpers/startTestRuntime';
+import { flushPromises, relaunchRuntime } from '../../test/helpers/recordingHelpers';
 
 const SEGMENTS = [{ startMs: 0, endMs: 900, text: 'Wir brauchen einen Bus.', language: 'de-DE' }];
 
@@ -157,4 +158,38 @@ test('deleting a clip ends its task and leaves no rows', async () => {
 
   expect(await database.readRows('SELECT * FROM action_items')).toEqual([]);
   expect(errorCodes).toEqual([]);
+});
+
+describe('with the assistant turned off', () => {
+  async function createDisabledFixture() {
+    const fixture = await createFixture();
+    await fixture.settings.updateSettings({ assistantEnabled: false });
+    return fixture;
+  }
+
+  test('a task reaches neither model', async () => {
+    const { assistant, clipId, errorCodes } = await createDisabledFixture();
+
+    await assistant.runTask(clipId, 'summary');
+
+    expect(errorCodes).toEqual(['unavailable']);
+  });
+
+  test('the device model is not queried', async () => {
+    const { services } = await createDisabledFixture();
+    const getAvailability = jest.spyOn(services.deviceAssistant, 'getAvailability');
+
+    services.appLifecycle.setState('active');
+
+    expect(getAvailability).not.toHaveBeenCalled();
+  });
+
+  test('turning it on after a launch finds the device model', async () => {
+    const { assistant, settings } = await relaunchRuntime(await createDisabledFixture());
+
+    await settings.updateSettings({ assistantEnabled: true });
+    await flushPromises();
+
+    expect(assistant.capabilityStore.getState().hasDeviceModel).toBe(true);
+  });
 });

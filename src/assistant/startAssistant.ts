@@ -25,8 +25,8 @@ export type ClipAssistantState = {
 export type AssistantFailure = { task: AssistantTask; code: AssistantErrorCode };
 
 export function startAssistant(dependencies: Dependencies) {
-  const { services, clips, transcription } = dependencies;
-  const capabilities = monitorCapabilities(services);
+  const { services, clips, transcription, settings } = dependencies;
+  const capabilities = monitorCapabilities(services, settings);
   const executeTask = createTaskRunner(dependencies, capabilities);
   const store = createStore<Record<string, ClipAssistantState | undefined>>(() => ({}));
   const failureEmitter = createEmitter<AssistantFailure>();

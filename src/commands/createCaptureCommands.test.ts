@@ -193,6 +193,17 @@ describe('after more than 15 minutes of interruption', () => {
     expect(await commands.startCapture('screen')).toEqual({ status: 'needsBufferDecision' });
   });
 
+  it('counts from the first interruption when a resume delivered nothing', async () => {
+    const { commands, services } = await startRecordingRuntime(100);
+    services.microphone.emitInterruption('call');
+    jest.advanceTimersByTime(10 * MINUTE_MS);
+    await commands.startCapture('screen');
+    services.microphone.emitInterruption('noSignal');
+    jest.advanceTimersByTime(6 * MINUTE_MS);
+
+    expect(await commands.startCapture('screen')).toEqual({ status: 'needsBufferDecision' });
+  });
+
   it('saves the whole old buffer and starts a new one', async () => {
     const runtime = await startStaleRuntime();
 

@@ -23,6 +23,7 @@ import { type JobOutcome } from '../recording/saving/SaveQueue';
 import { MAXIMUM_CLIP_SEC, MINIMUM_CLIP_SEC } from '../settings/clipLength';
 import { AUDIO_BIT_RATES } from '../settings/Settings';
 import { isStorageError } from '../media/MediaEngine';
+import { trackBackground, waitForForeground } from '../utils/foreground';
 
 export type SaveOptions = {
   /** Defaults to the default length for the watch, and to the selected length otherwise. */
@@ -56,7 +57,14 @@ export function createSaveCommands(
     trigger: Trigger | 'recovery',
     pendingOutcome: Promise<JobOutcome>,
   ): Promise<SaveOutcome> {
+    const endTracking = trackBackground(services.appLifecycle);
     const outcome = await pendingOutcome;
+    // iOS stops re-encoding video in the background. As a failed save, the job blocks no other.
+    if (endTracking() && outcome.status === 'failed' && outcome.failedSave.mode === 'video') {
+      void waitForForeground(services.appLifecycle).then(() =>
+        retrySave(outcome.failedSave.clipId),
+      );
+    }
     const result =
       outcome.status === 'saved' ? { ...outcome, captureStatus: getCaptureStatus() } : outcome;
     emitEvent({ type: 'save', trigger, result });
@@ -158,11 +166,17 @@ export function createSaveCommands(
     return outcome && reportOutcome('screen', outcome);
   }
 
-  function discardFailedSave(clipId: string): Promise<{ status: 'discarded' | 'requestFailed' }> {
-    return saveQueue.discardJob(clipId).then(
-      () => ({ status: 'discarded' }),
-      () => ({ status: 'requestFailed' }),
-    );
+  async function discardFailedSave(
+    clipId: string,
+  ): Promise<{ status: 'discarded' | 'requestFailed' }> {
+    try {
+      await saveQueue.discardJob(clipId);
+      return { status: 'discarded' };
+    } catch {
+      return { status: 'requestFailed' };
+    } finally {
+      recording.storageMonitor.checkFreeSpace();
+    }
   }
 
   for (const outcome of saveQueue.runRestoredJobs()) void reportOutcome('recovery', outcome);

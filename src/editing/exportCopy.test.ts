@@ -5,6 +5,7 @@ import { addTestClip, type TestClipOptions } from '../../test/helpers/addTestCli
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import type { Clip } from '../clips/Clip';
 import type { OperationOptions } from '../media/MediaEngine';
+import { flushPromises } from '../../test/helpers/recordingHelpers';
 
 const DURATION_MS = 4000;
 
@@ -176,5 +177,53 @@ describe('no file and no row remain', () => {
 
     expect(await exportChanges(original).catch(getExportFailure)).toBe('locked');
     await expectOnlyClip(original);
+  });
+});
+
+test('the copy is encoded at the bit rate of the quality setting', async () => {
+  await runtime.settings.updateSettings({ quality: 'high' });
+
+  await exportChanges(await addClip());
+
+  const requests = runtime.services.mediaEngine.getStageRequests('encodeAudio');
+  expect(requests).toMatchObject([{ bitRate: 192_000 }]);
+});
+
+describe('a video export that fails in the background', () => {
+  async function failInBackground(options?: OperationOptions) {
+    const { appLifecycle, mediaEngine } = runtime.services;
+    const pause = mediaEngine.pauseStage('composeVideo');
+    const exporting = exportChanges(await addClip({ type: 'video' }), {}, options);
+    const outcome = exporting.then(() => 'exported', getExportFailure);
+    await pause.waitUntilCalled();
+    appLifecycle.setState('background');
+    mediaEngine.failNextCall('composeVideo');
+    pause.releaseStage();
+    await flushPromises();
+    return { outcome };
+  }
+
+  test('waits for the foreground', async () => {
+    await failInBackground();
+
+    expect(runtime.services.mediaEngine.getStageRequests('composeVideo')).toHaveLength(1);
+  });
+
+  test('runs again when the app returns', async () => {
+    const { outcome } = await failInBackground();
+
+    runtime.services.appLifecycle.setState('active');
+
+    expect(await outcome).toBe('exported');
+  });
+
+  test('does not run again after a cancellation', async () => {
+    const controller = new AbortController();
+    const { outcome } = await failInBackground({ signal: controller.signal });
+
+    controller.abort();
+    runtime.services.appLifecycle.setState('active');
+
+    expect(await outcome).toBe('cancelled');
   });
 });

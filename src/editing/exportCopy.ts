@@ -1,6 +1,6 @@
 import { createRenderPlan, getOutputType } from './createRenderPlan';
 import type { EditRecipe, SourceClips } from './EditRecipe';
-import { EditorLockedError, InvalidRecipeError } from './exportErrors';
+import { EditorLockedError, getExportFailure, InvalidRecipeError } from './exportErrors';
 import { mapMarkers, mapTranscriptSegments } from './mapAnnotations';
 import { readAvailableClips } from './readAvailableClips';
 import { createTimeMap, type TimeMap } from './TimeMap';
@@ -15,11 +15,13 @@ import { i18next } from '../i18n/i18n';
 import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
 import type { SettingsRepository } from '../settings/loadSettings';
 import { AUDIO_BIT_RATES } from '../settings/Settings';
-import type { FileStore } from '../storage/FileStore';
 import { getTemporaryPath } from '../storage/paths';
+import { trackBackground, waitForForeground } from '../utils/foreground';
+import type { AppLifecycle } from '../utils/AppLifecycle';
+import type { RenderPlan } from '../media/RenderPlan';
 
 type Dependencies = {
-  services: { fileStore: FileStore; mediaEngine: MediaEngine; createId: () => string };
+  services: { mediaEngine: MediaEngine; appLifecycle: AppLifecycle; createId: () => string };
   clips: ClipLibrary;
   settings: SettingsRepository;
   entitlement: EntitlementRepository;
@@ -33,7 +35,7 @@ const RENDER_PROGRESS_SHARE = 0.9;
  * no row; `getExportFailure` classifies it.
  */
 export async function exportCopy(
-  { services: { fileStore, mediaEngine, createId }, clips, settings, entitlement }: Dependencies,
+  { services, clips, settings, entitlement }: Dependencies,
   clipId: string,
   recipe: EditRecipe,
   { signal, onProgress }: OperationOptions = {},
@@ -52,9 +54,9 @@ export async function exportCopy(
 
   const [original] = sourceClips;
   const annotations = await readMappedAnnotations(clips, sourceClips, timeMap);
-  const id = createId();
+  const id = services.createId();
   const renderPath = getTemporaryPath(`${id}.${type === 'video' ? 'mp4' : 'm4a'}`);
-  const { durationMs } = await mediaEngine.renderClip(plan, renderPath, {
+  const { durationMs } = await renderInForeground(services, plan, renderPath, {
     signal,
     onProgress: (fraction) => onProgress?.(fraction * RENDER_PROGRESS_SHARE),
   });
@@ -78,6 +80,27 @@ export async function exportCopy(
       relatedWrite: createJoinedClipCheck(recipe),
     },
   );
+}
+
+/** iOS stops re-encoding video in the background, so such a render is repeated on return. */
+async function renderInForeground(
+  services: Dependencies['services'],
+  plan: RenderPlan,
+  outputPath: string,
+  options: OperationOptions,
+): Promise<{ durationMs: number }> {
+  const endTracking = trackBackground(services.appLifecycle);
+  try {
+    return await services.mediaEngine.renderClip(plan, outputPath, options);
+  } catch (error) {
+    const isVideoFailure =
+      plan.output.kind === 'composedVideo' && getExportFailure(error) === 'failed';
+    if (!isVideoFailure || !endTracking()) throw error;
+    await waitForForeground(services.appLifecycle);
+    return renderInForeground(services, plan, outputPath, options);
+  } finally {
+    endTracking();
+  }
 }
 
 async function readSourceClips(

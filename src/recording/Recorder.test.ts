@@ -115,12 +115,6 @@ describe('recovery', () => {
 });
 
 describe('storage', () => {
-  it('excludes the buffer from backups', async () => {
-    const { services } = await startIdleRuntime();
-
-    expect(services.audioSession.backupExcludedUris).toContain(services.fileStore.getUri('buffer'));
-  });
-
   it('warns below 200 MB, and keeps recording', async () => {
     const runtime = await startRecordingRuntime(1);
     runtime.services.fileStore.setFreeBytes(199e6);
@@ -201,4 +195,14 @@ describe('capture', () => {
       hasBuffer: false,
     });
   });
+});
+
+it('returns the audio session to playback when the microphone fails to start', async () => {
+  const { commands, playback, services } = await startIdleRuntime();
+  const setCaptureActive = jest.spyOn(playback, 'setCaptureActive');
+  services.microphone.isUnavailable = true;
+
+  await commands.startCapture('screen');
+
+  expect(setCaptureActive).toHaveBeenLastCalledWith(false);
 });

@@ -23,6 +23,9 @@ import { SaveQueue } from './saving/SaveQueue';
 import { StorageMonitor } from './StorageMonitor';
 import { VideoCapture } from './video/VideoCapture';
 
+/** A write to one of these follows the creation or the deletion of a clip's file. */
+const FILE_TABLES = ['clips', 'pending_file_deletions'];
+
 type Dependencies = {
   services: {
     fileStore: FileStore;
@@ -61,7 +64,7 @@ export async function startRecording(dependencies: Dependencies) {
   const storageMonitor = new StorageMonitor(fileStore);
   appLifecycle.addStateListener(() => storageMonitor.checkFreeSpace());
   database.addChangeListener((changedTables) => {
-    if (changedTables.includes('clips')) storageMonitor.checkFreeSpace();
+    if (changedTables.some((table) => FILE_TABLES.includes(table))) storageMonitor.checkFreeSpace();
   });
 
   const recorder = new Recorder(

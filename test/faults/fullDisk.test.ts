@@ -8,6 +8,8 @@ import {
   startRecordingRuntime,
 } from '../helpers/recordingHelpers';
 import { startTestRuntime, type TestRuntime } from '../helpers/startTestRuntime';
+import { readBufferMetadata } from '../../src/recording/buffer/bufferRepository';
+import { LOW_FREE_BYTES } from '../../src/storage/freeSpace';
 
 /** Relaunches without a free byte, so that every file and database write fails. */
 async function relaunchOnFullDisk({ services: { storage } }: TestRuntime): Promise<TestRuntime> {
@@ -59,7 +61,10 @@ test('the buffer can be discarded', async () => {
 
   await runtime.commands.discardBuffer();
 
-  expect(listBufferPaths(runtime)).toEqual([]);
+  expect([listBufferPaths(runtime), await readBufferMetadata(runtime.database)]).toEqual([
+    [],
+    null,
+  ]);
 });
 
 test('a failed save of an earlier buffer can be discarded', async () => {
@@ -74,4 +79,30 @@ test('a failed save of an earlier buffer can be discarded', async () => {
   );
 
   expect([result.status, listBufferPaths(runtime)]).toEqual(['discarded', []]);
+});
+
+test('deleting a clip ends the low-storage warning', async () => {
+  const runtime = await startTestRuntime();
+  const { id, sizeBytes } = await addTestClip(runtime);
+  runtime.services.fileStore.setFreeBytes(LOW_FREE_BYTES - sizeBytes);
+  runtime.services.appLifecycle.setState('active');
+  expect(getSession(runtime).isStorageLow).toBe(true);
+
+  await runtime.clips.deleteClips([id]);
+
+  expect(getSession(runtime).isStorageLow).toBe(false);
+});
+
+test('discarding a failed save ends the low-storage warning', async () => {
+  const runtime = await startRecordingRuntime(15);
+  const { commands, services } = runtime;
+  jest.spyOn(services.mediaEngine, 'renderClip').mockRejectedValue(new Error('Encoder failure'));
+  await commands.saveClip('screen');
+  services.fileStore.setFreeBytes(LOW_FREE_BYTES - 1);
+  await commands.discardBuffer();
+  expect(getSession(runtime).isStorageLow).toBe(true);
+
+  await commands.discardFailedSave(getSession(runtime).failedSaves[0].clipId);
+
+  expect(getSession(runtime).isStorageLow).toBe(false);
 });

@@ -15,6 +15,7 @@ import { migrateDatabase } from '../../src/storage/migrateDatabase';
 import { createTestClipServices } from '../fakes/clips/createTestClipServices';
 import { openSqlJsConnection } from '../fakes/SqlJsConnection';
 import { createHostMedia } from './helpers/createHostMedia';
+import { createFakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 
 const SAMPLE_RATE = 48_000;
 /** One AAC packet of padding, and one of rounding by the container. */
@@ -36,6 +37,7 @@ async function startHostEditor() {
   const services = {
     ...host,
     ...createTestClipServices(createMemoryFileStore()),
+    appLifecycle: createFakeAppLifecycle(),
     createId: randomUUID,
   };
   const clips = await startClipLibrary({ database, services });

@@ -191,3 +191,11 @@ describe('while a file is decoding', () => {
     ]);
   });
 });
+
+it('opens one picker for a double tap', async () => {
+  const pickMediaFiles = jest.spyOn(runtime.services.filePicker, 'pickMediaFiles');
+
+  await Promise.all([runtime.clips.importer.pickFiles(), runtime.clips.importer.pickFiles()]);
+
+  expect(pickMediaFiles).toHaveBeenCalledTimes(1);
+});

@@ -9,9 +9,9 @@ import {
 } from './RemoteRequest';
 import type { Recording } from '../../recording/startRecording';
 import type { AppLifecycle } from '../../utils/AppLifecycle';
-import type { Unsubscribe } from '../../utils/createEmitter';
 import type { StartResult } from '../CommandResults';
 import type { Commands } from '../createCommands';
+import { waitUntil } from '../../utils/waitUntil';
 
 export type RequestHandlerDependencies = {
   services: { appLifecycle: AppLifecycle };
@@ -21,18 +21,6 @@ export type RequestHandlerDependencies = {
 
 /** The system opens the app for a start from these triggers, but the request can arrive first. */
 const APP_OPENING_TRIGGERS: RemoteTrigger[] = ['voice', 'shortcut'];
-
-/** Uses no timer, because Android pauses timers in the background. */
-function waitUntil(isMet: () => boolean, subscribe: (onChange: () => void) => Unsubscribe) {
-  return new Promise<void>((resolve) => {
-    if (isMet()) return resolve();
-    const unsubscribe = subscribe(() => {
-      if (!isMet()) return;
-      unsubscribe();
-      resolve();
-    });
-  });
-}
 
 /** `onResult` receives the result of each request that was run. */
 export function createRequestHandler(

@@ -1,5 +1,6 @@
 import {
   expectCountingSignal,
+  flushPromises,
   getSavedClip,
   getSession,
   relaunchRuntime,
@@ -59,6 +60,17 @@ describe('video that cannot be copied', () => {
     expect(getSavedClip(await runtime.commands.retrySave(clipId)).type).toBe('video');
   });
 
+  it('is not retried by a return to the app when it failed in the foreground', async () => {
+    const { runtime, remuxVideo } = await failVideoSave();
+    remuxVideo.mockRestore();
+
+    runtime.services.appLifecycle.setState('background');
+    runtime.services.appLifecycle.setState('active');
+    await flushPromises();
+
+    expect(getSession(runtime).failedSaves).toHaveLength(1);
+  });
+
   it('is saved as an audio clip when the user allows the loss', async () => {
     const { runtime, clipId } = await failVideoSave();
 
@@ -67,4 +79,21 @@ describe('video that cannot be copied', () => {
     expect(clip.type).toBe('audio');
     expectCountingSignal(runtime, clip.filePath, { startFrame: 0, endFrame: 1400 });
   });
+});
+
+it('repeats in the foreground a video save that failed in the background', async () => {
+  const runtime = await startVideoRuntime();
+  const { appLifecycle, mediaEngine } = runtime.services;
+  await recordVideoSeconds(runtime, 14);
+  const remuxVideo = jest.spyOn(mediaEngine.stages, 'remuxVideo');
+  remuxVideo.mockRejectedValue(new Error('Operation interrupted'));
+  const saving = runtime.commands.saveClip('screen');
+  appLifecycle.setState('background');
+  await saving;
+
+  remuxVideo.mockRestore();
+  appLifecycle.setState('active');
+  await flushPromises();
+
+  expect(await runtime.clips.listClips()).toMatchObject([{ type: 'video', durationMs: 14_000 }]);
 });

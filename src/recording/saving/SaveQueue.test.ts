@@ -132,3 +132,39 @@ it('saves although its temporary directory cannot be deleted', async () => {
 
   expect(await commands.saveClip('screen')).toMatchObject({ status: 'saved' });
 });
+
+describe('the output of an attempt that was killed before its commit', () => {
+  async function failSaveWithLeftover() {
+    const runtime = await startRecordingRuntime(15);
+    const clipId = await failSave(runtime);
+    const { fileStore } = runtime.services;
+    fileStore.writeBytes(`clips/${clipId}.mp4`, Uint8Array.of(1));
+    return { commands: runtime.commands, fileStore, clipId };
+  }
+
+  it('is deleted by the next attempt', async () => {
+    const { commands, fileStore, clipId } = await failSaveWithLeftover();
+
+    await commands.retrySave(clipId);
+
+    expect(fileStore.listDirectory('clips')).toEqual([`${clipId}.m4a`]);
+  });
+
+  it('is deleted by a discard', async () => {
+    const { commands, fileStore, clipId } = await failSaveWithLeftover();
+
+    await commands.discardFailedSave(clipId);
+
+    expect(fileStore.listDirectory('clips')).toEqual([]);
+  });
+});
+
+it('releases the range of a request that cannot be stored', async () => {
+  const runtime = await startRecordingRuntime(15);
+  jest.spyOn(runtime.database, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  await runtime.commands.requestSave('screen');
+
+  await runtime.commands.discardBuffer();
+
+  expect(listBufferPaths(runtime)).toEqual([]);
+});

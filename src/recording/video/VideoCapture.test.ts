@@ -165,6 +165,25 @@ describe('a camera failure', () => {
     expect(getSession(runtime)).toMatchObject(CAMERA_ERROR);
   });
 
+  it('interrupts when the system ends a segment by itself', async () => {
+    const runtime = await startVideoRuntime();
+    await recordVideoSeconds(runtime, 2);
+
+    runtime.services.camera.stopSegment();
+    await flushPromises();
+
+    expect(getSession(runtime)).toMatchObject(CAMERA_ERROR);
+  });
+
+  it('interrupts when a segment cannot be moved into the buffer', async () => {
+    const runtime = await startVideoRuntime();
+    jest.spyOn(runtime.services.fileStore, 'moveExternalFile').mockRejectedValue(new Error('EIO'));
+
+    await recordVideoSeconds(runtime, 11);
+
+    expect(getSession(runtime)).toMatchObject(CAMERA_ERROR);
+  });
+
   it('resets the camera, so that a resume films again', async () => {
     const runtime = await startVideoRuntime();
     const { camera } = runtime.services;

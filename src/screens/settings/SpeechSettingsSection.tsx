@@ -17,8 +17,12 @@ import { LANGUAGE_ICON } from '../language/languageIcon';
 
 const CLOUD_ICON: IconSymbol = { ios: 'cloud', android: 'cloud' };
 
-function getFooterKey({ hasDeviceModel, hasCloudEndpoint }: AssistantCapabilities) {
-  if (hasDeviceModel) return hasCloudEndpoint ? 'cloudFooter' : null;
+function getFooterKey(
+  { hasDeviceModel, hasCloudEndpoint }: AssistantCapabilities,
+  isAssistantEnabled: boolean,
+) {
+  // The device model is not queried while the assistant is off.
+  if (hasDeviceModel || !isAssistantEnabled) return hasCloudEndpoint ? 'cloudFooter' : null;
   return hasCloudEndpoint ? 'noModelCloudFooter' : 'noModelFooter';
 }
 
@@ -28,7 +32,7 @@ export function SpeechSettingsSection() {
   const { language, transcribeNewClips, assistantEnabled, cloudFallback } = useSettings();
   const capabilities = useAssistantCapabilities();
   const isPermissionDenied = usePermissionStatus('speech') === 'denied';
-  const footerKey = getFooterKey(capabilities);
+  const footerKey = getFooterKey(capabilities, assistantEnabled);
 
   function updateSettings(changes: Partial<Settings>): void {
     void reportWriteFailure(settings.updateSettings(changes));
