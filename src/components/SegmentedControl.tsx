@@ -6,6 +6,7 @@ import { createStylesHook } from '../theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ICONS } from './icons';
+import { TAB_LIST_ROLE } from './tabListRole';
 import { Touchable } from './Touchable';
 
 type Props<Value> = {
@@ -26,7 +27,7 @@ export function SegmentedControl<Value extends string>({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View {...TAB_LIST_ROLE} aria-label={label} style={[styles.track, style]}>
       {segments.map((segment) => (
         <Touchable
           key={segment.value}

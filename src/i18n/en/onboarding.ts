@@ -36,4 +36,5 @@ export const onboarding = {
     denied: 'Speech recognition is off, so clips can’t be transcribed. Everything else works.',
   },
   continue: 'Continue',
+  skip: 'Not Now',
 } as const;

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ICONS, type IconSymbol } from '../../components/icons';
+import { TAB_LIST_ROLE } from '../../components/tabListRole';
 import { Touchable } from '../../components/Touchable';
 import type { EditTool } from '../../editing/editTools';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
@@ -69,7 +70,7 @@ export function ToolStrip({ tools, selectedTool, appliedTools, invalidTools, onS
     <View style={styles.strip}>
       <ScrollView
         horizontal
-        role="tablist"
+        {...TAB_LIST_ROLE}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tools}

@@ -31,10 +31,13 @@ test('requests the microphone, the camera and speech recognition in turn', async
   expect(requestPermission.mock.calls).toEqual([['microphone'], ['camera'], ['speech']]);
 });
 
-test('has no way around a system prompt', async () => {
-  await openMicrophoneStep();
+test('skips a permission without its prompt', async () => {
+  const { services } = await openMicrophoneStep();
 
-  expect(screen.getByRole('button')).toHaveTextContent('Continue');
+  await pressControl('button', 'Not Now');
+
+  expect(screen.getByRole('heading', { name: 'Camera' })).toBeOnTheScreen();
+  expect(services.permissionService.statuses.microphone).toBe('undetermined');
 });
 
 test('leads to Record when every permission is denied', async () => {

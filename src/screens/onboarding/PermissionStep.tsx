@@ -19,7 +19,6 @@ const PERMISSION_ICONS = {
 
 type Props = { name: keyof typeof PERMISSION_ICONS; indicator: ReactNode; onContinue: () => void };
 
-/** Has no skip button: Apple requires that a permission's introduction leads to the system prompt. */
 export function PermissionStep({ name, indicator, onContinue }: Props) {
   const { t } = useTranslation(['onboarding', 'common']);
   const styles = useStyles();
@@ -47,6 +46,9 @@ export function PermissionStep({ name, indicator, onContinue }: Props) {
             label={t('continue')}
             onPress={status === 'undetermined' ? requestAndContinue : onContinue}
           />
+          {status === 'undetermined' && (
+            <Button variant="plain" isCompact label={t('skip')} onPress={onContinue} />
+          )}
         </>
       }
     >

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { GlassSurface } from '../../components/GlassSurface';
 import { Icon } from '../../components/Icon';
 import { ICONS } from '../../components/icons';
+import { TAB_LIST_ROLE } from '../../components/tabListRole';
 import { Touchable } from '../../components/Touchable';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
@@ -46,7 +47,7 @@ export function FloatingTabBar(props: Props) {
         onLayout={(event) => onTabsHeightChange(event.nativeEvent.layout.height)}
         style={styles.row}
       >
-        <GlassSurface role="tablist" style={styles.bar}>
+        <GlassSurface {...TAB_LIST_ROLE} style={styles.bar}>
           {state.routes.map((route, index) => {
             const name = route.name as keyof typeof TAB_ICONS;
             const isSelected = index === state.index;
