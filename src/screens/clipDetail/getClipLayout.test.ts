@@ -32,8 +32,8 @@ it('keeps only the transport above the notes on a small phone', () => {
   });
 });
 
-it('gives the picture a third of a tablet’s height', () => {
+it('fills the width of a tablet’s column with a 16:9 picture', () => {
   const tablet = { ...PHONE, windowWidth: 820, windowHeight: 1170 };
 
-  expect(getClipLayout({ ...tablet, clipType: 'video' }).videoHeight).toBe(390);
+  expect(getClipLayout({ ...tablet, clipType: 'video' }).videoHeight).toBeCloseTo((668 * 9) / 16);
 });

@@ -1,6 +1,6 @@
 import type { ClipTab } from './parseClipParameters';
 import type { ClipType } from '../../clips/Clip';
-import { SCREEN_PADDING } from '../../theme/tokens';
+import { CONTENT_COLUMN, SCREEN_PADDING } from '../../theme/tokens';
 
 /** Below this window height, in points at the default text size, the tabs need the toolbar's room. */
 const COMPACT_HEIGHT = 700;
@@ -38,8 +38,9 @@ export function getClipLayout(input: LayoutInput): ClipLayout {
   const isVideoVisible =
     clipType === 'video' && !isTypingNotes && (!isCompact || tab === 'details');
 
+  const columnWidth = Math.min(windowWidth, Number(CONTENT_COLUMN.maxWidth));
   const videoHeight = Math.min(
-    (windowWidth - 2 * SCREEN_PADDING) / VIDEO_ASPECT_RATIO,
+    (columnWidth - 2 * SCREEN_PADDING) / VIDEO_ASPECT_RATIO,
     windowHeight / (isTall ? 3 : 4),
   );
 
