@@ -107,7 +107,12 @@ test('excludes the buffer and temporary files from backups', async () => {
 test('does not recover the file of a deleted clip', async () => {
   const runtime = await startTestRuntime();
   const { id } = await addTestClip(runtime);
-  jest.spyOn(runtime.services.fileStore, 'deletePath').mockImplementation(throwDeviceError);
+  const { deletePath } = runtime.services.fileStore;
+  jest
+    .spyOn(runtime.services.fileStore, 'deletePath')
+    .mockImplementation((path) =>
+      path.startsWith('clips/') ? throwDeviceError() : deletePath(path),
+    );
   await runtime.clips.deleteClips([id]);
 
   const { clips } = await relaunchRuntime(runtime);

@@ -205,8 +205,11 @@ export class FaultSimulation {
 
   private async checkStorage(): Promise<Clip[]> {
     const { fileStore } = this.storage;
-    const clips = await this.runtime.clips.listClips();
-    const clipIds = clips.map(({ id }) => id);
+    const isPartlyDeleted = (clip: Clip) =>
+      this.fullDiskDeletionIds.has(clip.id) && this.runtime.clips.isFileMissing(clip);
+    const allClips = await this.runtime.clips.listClips();
+    const clips = allClips.filter((clip) => !isPartlyDeleted(clip));
+    const clipIds = allClips.map(({ id }) => id);
     const expectedIds = [...this.acknowledgedClips.keys(), ...this.expectedSamplesByClipId.keys()];
     const hasExpectedSamples = ({ id, filePath }: Clip) =>
       !this.expectedSamplesByClipId.has(id) ||
@@ -216,9 +219,7 @@ export class FaultSimulation {
     expect({
       lostClipIds: expectedIds.filter((id) => !clipIds.includes(id)),
       undeletedClipIds: clipIds.filter((id) => this.deletedClipIds.has(id)),
-      clipsWithoutFile: clips
-        .filter(this.runtime.clips.isFileMissing)
-        .filter(({ id }) => !this.fullDiskDeletionIds.has(id)),
+      clipsWithoutFile: clips.filter(this.runtime.clips.isFileMissing),
       clipsWithWrongSamples: clips.filter((clip) => !hasExpectedSamples(clip)),
       temporaryPaths: this.listPaths(TEMPORARY_DIRECTORY),
     }).toEqual({
