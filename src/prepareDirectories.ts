@@ -1,5 +1,10 @@
 import type { Services } from './services';
-import { BUFFER_DIRECTORY, getTemporaryPath, TEMPORARY_DIRECTORY } from './storage/paths';
+import {
+  BUFFER_DIRECTORY,
+  getTemporaryPath,
+  TEMPORARY_DIRECTORY,
+  TOMBSTONE_DIRECTORY,
+} from './storage/paths';
 import { tryDeletePath } from './storage/tryDeletePath';
 
 /** Deletes the temporary files of the previous launch, and keeps unsaved audio out of backups. */
@@ -7,12 +12,14 @@ export function prepareDirectories({ fileStore, audioSession }: Services): void 
   for (const name of fileStore.listDirectory(TEMPORARY_DIRECTORY)) {
     tryDeletePath(fileStore, getTemporaryPath(name));
   }
-  for (const directory of [TEMPORARY_DIRECTORY, BUFFER_DIRECTORY]) {
-    try {
+  try {
+    for (const directory of [TEMPORARY_DIRECTORY, BUFFER_DIRECTORY]) {
       fileStore.createDirectory(directory);
       audioSession.excludeFromBackup(fileStore.getUri(directory));
-    } catch {
-      // The app must open on a full disk. The next launch repeats both calls.
     }
+    // It is needed only once the disk is too full to create it.
+    fileStore.createDirectory(TOMBSTONE_DIRECTORY);
+  } catch {
+    // The app must open on a full disk. The next launch repeats these calls.
   }
 }

@@ -1,8 +1,10 @@
+import { runRowDeletion } from '../storage/freeSpace';
+import { getTombstonePath, TOMBSTONE_DIRECTORY } from '../storage/paths';
+import { tryDeletePath } from '../storage/tryDeletePath';
+import { createEmitter } from '../utils/createEmitter';
+
 import type { ClipDependencies } from './ClipDependencies';
 import { CLIP_TABLES, JSON_LIST_SQL } from './clipRows';
-import { createEmitter } from '../utils/createEmitter';
-import { runRowDeletion } from '../storage/freeSpace';
-import { tryDeletePath } from '../storage/tryDeletePath';
 
 /** Both parameters are the JSON list of clip IDs. */
 const CLIP_PATHS_SQL = `
@@ -15,6 +17,7 @@ export function createClipDeleter({ database, services }: ClipDependencies) {
   const deletedEmitter = createEmitter<string>();
 
   async function finishPendingDeletions(): Promise<void> {
+    await deleteTombstonedClips().catch(() => undefined);
     const rows = await database.readRows<{ path: string }>(
       'SELECT path FROM pending_file_deletions',
     );
@@ -46,24 +49,44 @@ export function createClipDeleter({ database, services }: ClipDependencies) {
     });
   }
 
-  async function deleteFiles(clipIdsJson: string): Promise<void> {
-    const rows = await database.readRows<{ path: string }>(CLIP_PATHS_SQL, [
-      clipIdsJson,
-      clipIdsJson,
-    ]);
-    for (const { path } of rows) tryDeletePath(fileStore, path);
+  /**
+   * Records the deletion without needing space: each media file is renamed to a tombstone, from which
+   * `finishPendingDeletions` continues after a kill or a second failure.
+   */
+  async function deleteThroughTombstones(clipIdsJson: string): Promise<void> {
+    const rows = await database.readRows<{ id: string; path: string }>(
+      `SELECT id, file_path AS path FROM clips WHERE id IN ${JSON_LIST_SQL}`,
+      [clipIdsJson],
+    );
+    for (const { id, path } of rows) {
+      if (fileStore.getFileSize(path) !== null)
+        await fileStore.moveFile(path, getTombstonePath(id));
+    }
+    await deleteTombstonedClips();
+  }
+
+  async function deleteTombstonedClips(): Promise<void> {
+    const clipIds = fileStore.listDirectory(TOMBSTONE_DIRECTORY);
+    if (clipIds.length === 0) return;
+    // Emptying the tombstones frees the space that the transaction needs.
+    for (const clipId of clipIds) fileStore.writeBytes(getTombstonePath(clipId), new Uint8Array());
+    await deleteRows(JSON.stringify(clipIds));
+    for (const clipId of clipIds) tryDeletePath(fileStore, getTombstonePath(clipId));
   }
 
   /** Deletes the rows and records the files in one transaction, then deletes the files. */
   async function deleteClips(clipIds: readonly string[]): Promise<void> {
     const clipIdsJson = JSON.stringify(clipIds);
-    await runRowDeletion(
-      fileStore,
-      () => deleteRows(clipIdsJson),
-      () => deleteFiles(clipIdsJson),
-    );
-    clipIds.forEach(deletedEmitter.emitEvent);
-    await finishPendingDeletions();
+    try {
+      await runRowDeletion(
+        fileStore,
+        () => deleteRows(clipIdsJson),
+        () => deleteThroughTombstones(clipIdsJson),
+      );
+      clipIds.forEach(deletedEmitter.emitEvent);
+    } finally {
+      await finishPendingDeletions();
+    }
   }
 
   return {

@@ -1,4 +1,5 @@
-import { createFaultyStorage } from './createFaultyStorage';
+import { readBufferMetadata } from '../../src/recording/buffer/bufferRepository';
+import { LOW_FREE_BYTES } from '../../src/storage/freeSpace';
 import { addTestClip } from '../helpers/addTestClip';
 import { createTestServices } from '../helpers/createTestServices';
 import {
@@ -8,8 +9,8 @@ import {
   startRecordingRuntime,
 } from '../helpers/recordingHelpers';
 import { startTestRuntime, type TestRuntime } from '../helpers/startTestRuntime';
-import { readBufferMetadata } from '../../src/recording/buffer/bufferRepository';
-import { LOW_FREE_BYTES } from '../../src/storage/freeSpace';
+
+import { createFaultyStorage } from './createFaultyStorage';
 
 /** Relaunches without a free byte, so that every file and database write fails. */
 async function relaunchOnFullDisk({ services: { storage } }: TestRuntime): Promise<TestRuntime> {
@@ -54,6 +55,20 @@ test('a clip can be deleted', async () => {
   await clips.deleteClips([id]);
 
   expect([await clips.listClips(), services.fileStore.listAllPaths()]).toEqual([[], []]);
+});
+
+test('the next launch finishes a deletion whose rows could not be written', async () => {
+  const previous = await startTestRuntime();
+  const { id } = await addTestClip(previous);
+  const { clips, services } = await relaunchOnFullDisk(previous);
+  jest.spyOn(services.storage.connection, 'runAsync').mockRejectedValue(new Error('SQLITE_FULL'));
+  await expect(clips.deleteClips([id])).rejects.toThrow('SQLITE_FULL');
+
+  const runtime = await startTestRuntime({
+    services: await createTestServices(previous.services.storage),
+  });
+
+  expect(await runtime.clips.listClips()).toEqual([]);
 });
 
 test('the buffer can be discarded', async () => {

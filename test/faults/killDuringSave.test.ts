@@ -1,13 +1,14 @@
-import { createFaultyStorage } from './createFaultyStorage';
 import { TEMPORARY_DIRECTORY } from '../../src/storage/paths';
+import { createTestServices, createTestStorage } from '../helpers/createTestServices';
 import {
   expectCountingSignal,
   flushPromises,
   getSession,
   LOW_SAMPLE_RATE,
 } from '../helpers/recordingHelpers';
-import { createTestServices, createTestStorage } from '../helpers/createTestServices';
 import { startTestRuntime } from '../helpers/startTestRuntime';
+
+import { createFaultyStorage } from './createFaultyStorage';
 
 /** Records 45 seconds, kills the process `stepCount` steps into a save, and relaunches. */
 async function killDuringSave(mode: 'audio' | 'video', stepCount: number) {

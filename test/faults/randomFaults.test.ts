@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { FaultSimulation } from './FaultSimulation';
-import { stepArbitrary } from './operationArbitrary';
 import { createMemoryFileStore } from '../../dev/fakes/MemoryFileStore';
 import type { SqlConnection } from '../../src/storage/Database';
 import { createTestStorage } from '../helpers/createTestServices';
+
+import { FaultSimulation } from './FaultSimulation';
+import { stepArbitrary } from './operationArbitrary';
 
 const SEED = Number(process.env.FAULT_SEED ?? 20_270_104);
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 2000);
