@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 /** Directories of src/, highest first. Each one imports only from those after it. */
@@ -59,10 +59,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

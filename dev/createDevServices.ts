@@ -1,5 +1,6 @@
 import { createCommonServices } from '../src/adapters/createCommonServices';
 import type { Services } from '../src/services';
+
 import { createDevAssistantServices } from './fakes/assistant/createDevAssistantServices';
 import { createDevCameraServices } from './fakes/camera/createDevCameraServices';
 import { createDevClipServices } from './fakes/clips/createDevClipServices';

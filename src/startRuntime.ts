@@ -9,6 +9,7 @@ import { startRemoteControl } from './commands/remote/startRemoteControl';
 import { startWatchControl } from './commands/watch/startWatchControl';
 import { startPermissions } from './permissions/startPermissions';
 import { startPlayback } from './playback/startPlayback';
+import { prepareDirectories } from './prepareDirectories';
 import { startRecording } from './recording/startRecording';
 import type { Services } from './services';
 import { loadOnboarding } from './settings/loadOnboarding';
@@ -17,7 +18,6 @@ import { createQueryClient } from './storage/createQueryClient';
 import { createDatabase } from './storage/Database';
 import { migrateDatabase } from './storage/migrateDatabase';
 import { startTranscription } from './transcription/startTranscription';
-import { prepareDirectories } from './prepareDirectories';
 
 /** The long-lived objects of the app. They exist outside React, which Android can remount. */
 export type Runtime = Awaited<ReturnType<typeof startRuntime>>;

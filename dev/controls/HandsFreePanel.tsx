@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { LockScreenPreview } from './LockScreenPreview';
 import type { RemoteCommand, RemoteTrigger } from '../../src/commands/remote/RemoteRequest';
 import type { WatchCommand } from '../../src/commands/watch/watchMessages';
 import { AppText } from '../../src/components/AppText';
@@ -10,6 +9,8 @@ import { SegmentedControl } from '../../src/components/SegmentedControl';
 import type { Runtime } from '../../src/startRuntime';
 import { createStylesHook } from '../../src/theme/useColors';
 import type { DevServices } from '../createDevServices';
+
+import { LockScreenPreview } from './LockScreenPreview';
 
 const TRIGGERS: { value: RemoteTrigger; label: string }[] = [
   { value: 'voice', label: 'Voice' },

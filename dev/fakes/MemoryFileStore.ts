@@ -1,6 +1,6 @@
+import { sumValues } from '../../src/media/planDuration';
 import type { FileStore } from '../../src/storage/FileStore';
 import { createEmitter, type Unsubscribe } from '../../src/utils/createEmitter';
-import { sumValues } from '../../src/media/planDuration';
 
 const URI_PREFIX = 'memory:///';
 

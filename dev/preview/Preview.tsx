@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '../../src/App';
 import { HandsFreePanel } from '../controls/HandsFreePanel';
+
 import { loadPreviewFont } from './loadPreviewFont';
 import { startPreview } from './startPreview';
 

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { requestedScenarioName } from './requestedScenarioName';
 import { DATABASE_NAME } from '../../src/adapters/createCommonServices';
 import { getRuntime } from '../../src/getRuntime';
 import type { Runtime } from '../../src/startRuntime';
@@ -10,6 +9,8 @@ import { loadBrowserFileStore } from '../fakes/loadBrowserFileStore';
 import { addSampleClips } from '../samples/addSampleClips';
 import type { Scenario } from '../scenarios/Scenario';
 import { SCENARIOS } from '../scenarios/scenarios';
+
+import { requestedScenarioName } from './requestedScenarioName';
 
 const INITIALIZED_KEY = 'previewInitialized';
 

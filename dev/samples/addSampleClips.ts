@@ -1,14 +1,15 @@
 import { Asset } from 'expo-asset';
 
-import { SAMPLE_CLIP_IDS } from './sampleClipData';
-import transcripts from './speech/transcripts.json';
-import { SAMPLE_RATE, synthesizeGuitar, synthesizeRally } from './synthesizeSamples';
 import type { ClipDraft } from '../../src/clips/createClipFileAdder';
 import type { Runtime } from '../../src/startRuntime';
 import { getTemporaryPath } from '../../src/storage/paths';
 import { createFakeVideo } from '../fakes/media/fakeMediaFiles';
 import { computePeaks } from '../fakes/media/fakeSignalProcessing';
 import { encodeWav, type PcmAudio } from '../fakes/media/wav';
+
+import { SAMPLE_CLIP_IDS } from './sampleClipData';
+import transcripts from './speech/transcripts.json';
+import { SAMPLE_RATE, synthesizeGuitar, synthesizeRally } from './synthesizeSamples';
 
 const A_MINOR = [45, 57, 60, 64];
 const C_MAJOR = [48, 55, 60, 64];

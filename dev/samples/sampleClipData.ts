@@ -1,5 +1,6 @@
-import transcripts from './speech/transcripts.json';
 import type { NewTranscriptSegment } from '../../src/clips/Clip';
+
+import transcripts from './speech/transcripts.json';
 
 export const SAMPLE_CLIP_IDS = {
   /** Music, 1:00, a favorite with markers. */

@@ -1,6 +1,7 @@
-import type { Scenario } from './Scenario';
 import type { Runtime } from '../../src/startRuntime';
 import { SAMPLE_CLIP_IDS } from '../samples/sampleClipData';
+
+import type { Scenario } from './Scenario';
 
 const EDITED_CLIP_ID = 'sample-edited';
 

@@ -1,6 +1,7 @@
+import { SAMPLE_CLIP_IDS } from '../samples/sampleClipData';
+
 import { startSampleRecording } from './recordingScenarios';
 import type { Scenario } from './Scenario';
-import { SAMPLE_CLIP_IDS } from '../samples/sampleClipData';
 
 const EDITOR: Scenario = { isPremium: true, hasSampleClips: true };
 

@@ -1,8 +1,9 @@
-import type { Scenario } from './Scenario';
 import type { Runtime } from '../../src/startRuntime';
 import { getClipPath, getTemporaryPath } from '../../src/storage/paths';
 import { createFakeAudio } from '../fakes/media/fakeMediaFiles';
 import { SAMPLE_CLIP_IDS } from '../samples/sampleClipData';
+
+import type { Scenario } from './Scenario';
 
 const LARGE_LIBRARY_CLIP_COUNT = 120;
 const HOUR_MS = 3_600_000;

@@ -1,5 +1,5 @@
-import type { Scenario } from './Scenario';
 import { i18next } from '../../src/i18n/i18n';
+import { convertMsToFrames } from '../../src/media/frameConversion';
 import { SEGMENT_MS } from '../../src/recording/buffer/frames';
 import { RollingBuffer } from '../../src/recording/buffer/RollingBuffer';
 import { SegmentStore } from '../../src/recording/buffer/SegmentStore';
@@ -9,7 +9,8 @@ import { migrateDatabase } from '../../src/storage/migrateDatabase';
 import type { DevServices } from '../createDevServices';
 import { BROWSER_SAMPLE_RATE } from '../fakes/recording/createBrowserMicrophone';
 import { generateSpeechSignal } from '../fakes/recording/generateSpeechSignal';
-import { convertMsToFrames } from '../../src/media/frameConversion';
+
+import type { Scenario } from './Scenario';
 
 const BUFFERED_MS = 252_000;
 const MARKER_TIMES_MS = [68_000, 171_000, 249_000];

@@ -1,9 +1,10 @@
-import type { Scenario } from './Scenario';
 import { PEAK_INTERVAL_MS } from '../../src/media/peaks';
 import type { Runtime } from '../../src/startRuntime';
 import { getTemporaryPath } from '../../src/storage/paths';
 import { encodeWav } from '../fakes/media/wav';
 import transcripts from '../samples/speech/transcripts.json';
+
+import type { Scenario } from './Scenario';
 
 const LONG_CLIP_MS = 2 * 60 * 60 * 1000;
 const LONG_CLIP_SEGMENT_MS = 4_000;

@@ -1,4 +1,5 @@
 import { StoreBillingModule } from '../../modules/store-billing';
+
 import { createBilling } from './createBilling';
 
 jest.mock('expo-constants', () => ({

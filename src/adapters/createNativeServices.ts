@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+
 import { createAssistantServices } from './assistant/createAssistantServices';
 import { createAudioSession } from './audio/createAudioSession';
 import { createMicrophone } from './audio/createMicrophone';

@@ -8,6 +8,7 @@ import type {
   PermissionService,
   PermissionStatus,
 } from '../permissions/PermissionService';
+
 import {
   getSpeechPermissionStatus,
   requestSpeechPermission,

@@ -1,5 +1,6 @@
-import type { Assistant } from './Assistant';
 import type { Unsubscribe } from '../utils/createEmitter';
+
+import type { Assistant } from './Assistant';
 
 export type NetworkMonitor = {
   isOnline: () => Promise<boolean>;

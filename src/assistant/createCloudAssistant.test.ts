@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 
-import { CLOUD_TIMEOUT_MS, parseAssistantEndpoint } from './createCloudAssistant';
 import {
   startAssistantServer,
   type AssistantServer,
 } from '../../test/fakes/assistant/startAssistantServer';
+
+import { CLOUD_TIMEOUT_MS, parseAssistantEndpoint } from './createCloudAssistant';
 
 const TRANSCRIPT = { text: 'Wir brauchen einen größeren Bus.', language: 'de-DE' };
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { throwIfAborted } from '../utils/abortSignal';
+
 import {
   AssistantError,
   type Assistant,
@@ -8,7 +10,6 @@ import {
   type Transcript,
 } from './Assistant';
 import { parseActionItems, parseSummary, parseTitle } from './parseOutput';
-import { throwIfAborted } from '../utils/abortSignal';
 
 export const CLOUD_TIMEOUT_MS = 15_000;
 export const MAXIMUM_REPLY_BYTES = 64 * 1024;

@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { rejectOnAbort, throwIfAborted } from '../utils/abortSignal';
+
 import {
   AssistantError,
   type Assistant,
@@ -10,7 +12,6 @@ import { createPrompt } from './createPrompt';
 import type { LanguageModel } from './LanguageModel';
 import { parseActionItems, parseSummary, parseTitle } from './parseOutput';
 import { splitText } from './splitText';
-import { rejectOnAbort, throwIfAborted } from '../utils/abortSignal';
 
 /** Leaves room in the model's context for the instructions and the output. */
 export const MAXIMUM_INPUT_TOKEN_COUNT = 2_600;

@@ -1,6 +1,7 @@
+import { getLanguageName } from '../transcription/languages';
+
 import type { AssistantTask, Transcript } from './Assistant';
 import type { Prompt } from './LanguageModel';
-import { getLanguageName } from '../transcription/languages';
 
 const TASK_INSTRUCTIONS: Record<AssistantTask, string> = {
   title: 'Write one specific title for the recording, of at most six words.',

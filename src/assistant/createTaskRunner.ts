@@ -1,5 +1,14 @@
 import type { StoreApi } from 'zustand';
 
+import { getTierLimits } from '../billing/getTierLimits';
+import type { Entitlement } from '../billing/loadEntitlement';
+import type { AssistantSource } from '../clips/Clip';
+import type { ClipLibrary } from '../clips/startClipLibrary';
+import type { SettingsRepository } from '../settings/loadSettings';
+import { formatPlainText } from '../transcription/formatTranscript';
+import type { Transcription } from '../transcription/startTranscription';
+import { AbortedError, rejectOnAbort, throwIfAborted } from '../utils/abortSignal';
+
 import {
   AssistantError,
   type Assistant,
@@ -11,14 +20,6 @@ import type { AssistantServices } from './AssistantServices';
 import { getAssistantMode } from './getAssistantMode';
 import { mergeActionItems } from './mergeActionItems';
 import type { CapabilityMonitor } from './monitorCapabilities';
-import { getTierLimits } from '../billing/getTierLimits';
-import type { Entitlement } from '../billing/loadEntitlement';
-import type { AssistantSource } from '../clips/Clip';
-import type { ClipLibrary } from '../clips/startClipLibrary';
-import type { SettingsRepository } from '../settings/loadSettings';
-import { formatPlainText } from '../transcription/formatTranscript';
-import type { Transcription } from '../transcription/startTranscription';
-import { AbortedError, rejectOnAbort, throwIfAborted } from '../utils/abortSignal';
 
 export type TaskDependencies = {
   services: AssistantServices;

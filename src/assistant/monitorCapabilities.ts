@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { SettingsRepository } from '../settings/loadSettings';
+import type { AppLifecycle } from '../utils/AppLifecycle';
+
 import type { AssistantServices } from './AssistantServices';
 import type { AssistantCapabilities } from './getAssistantMode';
-import type { AppLifecycle } from '../utils/AppLifecycle';
-import type { SettingsRepository } from '../settings/loadSettings';
 
 export type CapabilityMonitor = {
   store: StoreApi<AssistantCapabilities>;

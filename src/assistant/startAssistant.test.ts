@@ -1,9 +1,10 @@
-import type { AssistantErrorCode } from './Assistant';
 import { FAKE_SUMMARY, FAKE_TITLE, FakeAssistant } from '../../test/fakes/assistant/FakeAssistant';
 import { addTestClip, type TestClipOptions } from '../../test/helpers/addTestClip';
 import { createTestServices } from '../../test/helpers/createTestServices';
-import { startTestRuntime } from '../../test/helpers/startTestRuntime';
 import { flushPromises, relaunchRuntime } from '../../test/helpers/recordingHelpers';
+import { startTestRuntime } from '../../test/helpers/startTestRuntime';
+
+import type { AssistantErrorCode } from './Assistant';
 
 const SEGMENTS = [{ startMs: 0, endMs: 900, text: 'Wir brauchen einen Bus.', language: 'de-DE' }];
 

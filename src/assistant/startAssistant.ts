@@ -1,12 +1,13 @@
 import { createStore } from 'zustand';
 
-import { AssistantError, type AssistantErrorCode, type AssistantTask } from './Assistant';
-import { createTaskRunner, type TaskDependencies, type TaskProgress } from './createTaskRunner';
-import { monitorCapabilities } from './monitorCapabilities';
 import type { AssistantSource } from '../clips/Clip';
 import { AbortedError } from '../utils/abortSignal';
 import type { AppLifecycle } from '../utils/AppLifecycle';
 import { createEmitter } from '../utils/createEmitter';
+
+import { AssistantError, type AssistantErrorCode, type AssistantTask } from './Assistant';
+import { createTaskRunner, type TaskDependencies, type TaskProgress } from './createTaskRunner';
+import { monitorCapabilities } from './monitorCapabilities';
 
 type Dependencies = TaskDependencies & { services: { appLifecycle: AppLifecycle } };
 

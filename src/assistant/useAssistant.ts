@@ -1,13 +1,14 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../RuntimeContext';
+import { useSettings } from '../settings/useSettings';
+
 import {
   getAssistantMode,
   type AssistantCapabilities,
   type AssistantMode,
 } from './getAssistantMode';
 import type { ClipAssistantState } from './startAssistant';
-import { useSettings } from '../settings/useSettings';
 
 export function useAssistantCapabilities(): AssistantCapabilities {
   return useStore(useRuntime().assistant.capabilityStore);

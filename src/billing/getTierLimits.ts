@@ -1,4 +1,5 @@
 import { MAXIMUM_CLIP_SEC } from '../settings/clipLength';
+
 import type { Entitlement } from './loadEntitlement';
 
 export const PREMIUM_FEATURES = ['longClips', 'video', 'editor', 'assistant'] as const;

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Database } from '../storage/Database';
+
 import type { VerifiedEntitlement } from './Billing';
 
 /** `verifiedAt` is an ISO time, or null before the store has answered once. */

@@ -1,5 +1,6 @@
 import { createTestServices } from '../../test/helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
+
 import type { VerifiedEntitlement } from './Billing';
 
 async function readIsPremium({ entitlement }: TestRuntime) {

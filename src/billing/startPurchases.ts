@@ -1,4 +1,5 @@
 import type { AppLifecycle } from '../utils/AppLifecycle';
+
 import { BillingError, type Billing, type PurchaseResult } from './Billing';
 import type { EntitlementRepository } from './loadEntitlement';
 

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../RuntimeContext';
+
 import { getTierLimits, type TierLimits } from './getTierLimits';
 
 export function useTierLimits(): TierLimits {

@@ -1,7 +1,8 @@
+import type { Transaction } from '../storage/Database';
+
 import type { ActionItem, NewActionItem } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
 import { hasClip } from './clipRows';
-import type { Transaction } from '../storage/Database';
 
 export type ActionItemRepository = ReturnType<typeof createActionItemRepository>;
 

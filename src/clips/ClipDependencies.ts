@@ -1,7 +1,8 @@
-import type { ClipServices } from './ClipServices';
 import type { MediaEngine } from '../media/MediaEngine';
 import type { Database } from '../storage/Database';
 import type { FileStore } from '../storage/FileStore';
+
+import type { ClipServices } from './ClipServices';
 
 export type ClipDependencies = {
   database: Database;

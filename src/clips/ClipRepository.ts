@@ -1,3 +1,6 @@
+import type { Transaction } from '../storage/Database';
+import { createEmitter } from '../utils/createEmitter';
+
 import type { Clip, ClipChanges, NewClip, TranscriptStatus } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
 import {
@@ -9,8 +12,6 @@ import {
   type ClipRow,
 } from './clipRows';
 import { insertClipRows } from './insertClipRows';
-import type { Transaction } from '../storage/Database';
-import { createEmitter } from '../utils/createEmitter';
 import { normalizeSearchText } from './search/normalizeSearchText';
 
 /** A write of the caller's that commits or rolls back together with a clip's insertion. */

@@ -1,6 +1,7 @@
+import type { Transaction } from '../storage/Database';
+
 import type { Marker, NewMarker } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
-import type { Transaction } from '../storage/Database';
 
 export type MarkerRepository = ReturnType<typeof createMarkerRepository>;
 

@@ -1,7 +1,8 @@
+import type { SqlReader } from '../storage/Database';
+
 import { TAG_COLORS, type Tag, type TagColor } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
 import { JSON_LIST_SQL } from './clipRows';
-import type { SqlReader } from '../storage/Database';
 import { foldCase } from './search/normalizeSearchText';
 import { findTagNameProblem, normalizeTagName, TagNameError } from './tagName';
 

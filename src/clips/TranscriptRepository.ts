@@ -1,7 +1,8 @@
+import type { SqlReader, Transaction } from '../storage/Database';
+
 import type { NewTranscriptSegment, TranscriptSegment } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
 import { hasClip } from './clipRows';
-import type { SqlReader, Transaction } from '../storage/Database';
 import { normalizeSearchText } from './search/normalizeSearchText';
 import { createTextSignature } from './search/textSignature';
 

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useRuntime } from '../RuntimeContext';
+
 import type { ClipCursor, ClipFilter, ClipListItem, ClipPage } from './search/readClipPage';
 
 /** `data` is the clips of all loaded pages. It keeps the previous filter's until the new ones load. */

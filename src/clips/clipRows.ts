@@ -1,5 +1,6 @@
-import type { Clip } from './Clip';
 import type { SqlReader } from '../storage/Database';
+
+import type { Clip } from './Clip';
 
 /** The tables that inserting or deleting a clip changes. */
 export const CLIP_TABLES = [

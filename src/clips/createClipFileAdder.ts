@@ -1,10 +1,11 @@
+import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
+import { getClipPath } from '../storage/paths';
+import { tryDeletePath } from '../storage/tryDeletePath';
+
 import type { Clip, NewClip } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
 import type { ClipRepository, RelatedWrite } from './ClipRepository';
 import { getExtension, getThumbnailPath } from './fileNames';
-import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
-import { getClipPath } from '../storage/paths';
-import { tryDeletePath } from '../storage/tryDeletePath';
 
 /** A clip without the fields that come from its file. Known `peaks` skip the decoding. */
 export type ClipDraft = Omit<NewClip, 'filePath' | 'sizeBytes' | 'thumbnailPath' | 'peaks'> & {

@@ -1,3 +1,9 @@
+import { i18next } from '../i18n/i18n';
+import { MediaError } from '../media/MediaEngine';
+import { assertFreeSpace } from '../storage/freeSpace';
+import { getTemporaryPath } from '../storage/paths';
+import { tryDeletePath } from '../storage/tryDeletePath';
+
 import type { ActionItemRepository } from './ActionItemRepository';
 import type { Clip } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
@@ -6,11 +12,6 @@ import type { ClipFileAdder } from './createClipFileAdder';
 import { getExtension } from './fileNames';
 import type { MarkerRepository } from './MarkerRepository';
 import type { TranscriptRepository } from './TranscriptRepository';
-import { i18next } from '../i18n/i18n';
-import { MediaError } from '../media/MediaEngine';
-import { assertFreeSpace } from '../storage/freeSpace';
-import { getTemporaryPath } from '../storage/paths';
-import { tryDeletePath } from '../storage/tryDeletePath';
 
 type Repositories = ClipRepository &
   ClipFileAdder &

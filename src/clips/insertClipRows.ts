@@ -1,3 +1,5 @@
+import type { Transaction } from '../storage/Database';
+
 import { insertActionItems } from './ActionItemRepository';
 import type { Clip, NewClip } from './Clip';
 import { JSON_LIST_SQL } from './clipRows';
@@ -5,7 +7,6 @@ import { createOverviewPeaks } from './createOverviewPeaks';
 import { insertMarker } from './MarkerRepository';
 import { normalizeSearchText } from './search/normalizeSearchText';
 import { writeTranscript } from './TranscriptRepository';
-import type { Transaction } from '../storage/Database';
 
 /** Inserts `newClip` into every table of `CLIP_TABLES`. */
 export async function insertClipRows(

@@ -1,6 +1,7 @@
+import { BUFFER_DIRECTORY } from '../storage/paths';
+
 import type { ClipType } from './Clip';
 import type { ClipDependencies } from './ClipDependencies';
-import { BUFFER_DIRECTORY } from '../storage/paths';
 
 export type StorageUsage = {
   audioBytes: number;

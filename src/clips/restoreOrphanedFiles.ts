@@ -1,9 +1,10 @@
+import { i18next } from '../i18n/i18n';
+import { CLIPS_DIRECTORY } from '../storage/paths';
+
 import type { ClipDependencies } from './ClipDependencies';
 import type { ClipRepository } from './ClipRepository';
 import { tryExtractThumbnail } from './createClipFileAdder';
 import { removeExtension } from './fileNames';
-import { i18next } from '../i18n/i18n';
-import { CLIPS_DIRECTORY } from '../storage/paths';
 
 /**
  * Lists as clips the finished files that have no row, as after a crash between a file's move and

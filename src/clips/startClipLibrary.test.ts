@@ -1,11 +1,12 @@
-import type { AddClipOptions } from './createClipFileAdder';
 import { createFakeAudio, createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
 import { addTestClip } from '../../test/helpers/addTestClip';
 import { createSegments } from '../../test/helpers/createSegments';
 import { createTestServices } from '../../test/helpers/createTestServices';
+import { flushPromises } from '../../test/helpers/recordingHelpers';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import { InsufficientStorageError } from '../storage/freeSpace';
-import { flushPromises } from '../../test/helpers/recordingHelpers';
+
+import type { AddClipOptions } from './createClipFileAdder';
 
 let runtime: TestRuntime;
 

@@ -1,3 +1,4 @@
+import { createTestServices } from '../../test/helpers/createTestServices';
 import {
   expectCountingSignal,
   flushPromises,
@@ -7,7 +8,6 @@ import {
   startIdleRuntime,
   startRecordingRuntime,
 } from '../../test/helpers/recordingHelpers';
-import { createTestServices } from '../../test/helpers/createTestServices';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import type { PermissionName } from '../permissions/PermissionService';
 

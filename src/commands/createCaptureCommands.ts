@@ -1,5 +1,9 @@
 import { Mutex } from 'async-mutex';
 
+import { getTierLimits } from '../billing/getTierLimits';
+import type { RecordingMode } from '../recording/RecorderSession';
+import { MAXIMUM_CLIP_SEC } from '../settings/clipLength';
+
 import type { CommandDependencies } from './CommandDependencies';
 import type {
   CommandEvent,
@@ -13,9 +17,6 @@ import type {
   Trigger,
 } from './CommandResults';
 import type { SaveCommands } from './createSaveCommands';
-import { getTierLimits } from '../billing/getTierLimits';
-import type { RecordingMode } from '../recording/RecorderSession';
-import { MAXIMUM_CLIP_SEC } from '../settings/clipLength';
 
 export type StartOptions = {
   /** The answer to `needsBufferDecision`. `save` saves as much as the tier allows. */

@@ -1,5 +1,6 @@
-import type { CommandEvent } from './CommandResults';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
+
+import type { CommandEvent } from './CommandResults';
 
 const MAXIMUM_REPLAY_AGE_MS = 30_000;
 

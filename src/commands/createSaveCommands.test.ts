@@ -1,4 +1,3 @@
-import type { CommandEvent } from './CommandResults';
 import {
   expectCountingSignal,
   flushPromises,
@@ -11,6 +10,8 @@ import {
   startRecordingRuntime,
 } from '../../test/helpers/recordingHelpers';
 import { formatDateTime } from '../i18n/formatDate';
+
+import type { CommandEvent } from './CommandResults';
 
 afterEach(() => jest.useRealTimers());
 

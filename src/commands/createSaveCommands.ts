@@ -1,15 +1,5 @@
-import type { CommandDependencies } from './CommandDependencies';
-import type {
-  CaptureStatus,
-  ClipLengthSelectionResult,
-  CommandEvent,
-  SaveOutcome,
-  SaveRefusal,
-  SaveRequestResult,
-  SaveResult,
-  Trigger,
-} from './CommandResults';
 import { getTierLimits } from '../billing/getTierLimits';
+import { isStorageError } from '../media/MediaEngine';
 import type { TimeRange } from '../media/RenderPlan';
 import {
   getDurationMs,
@@ -22,8 +12,19 @@ import type { SaveJob } from '../recording/saving/saveJobRepository';
 import { type JobOutcome } from '../recording/saving/SaveQueue';
 import { MAXIMUM_CLIP_SEC, MINIMUM_CLIP_SEC } from '../settings/clipLength';
 import { AUDIO_BIT_RATES } from '../settings/Settings';
-import { isStorageError } from '../media/MediaEngine';
 import { trackBackground, waitForForeground } from '../utils/foreground';
+
+import type { CommandDependencies } from './CommandDependencies';
+import type {
+  CaptureStatus,
+  ClipLengthSelectionResult,
+  CommandEvent,
+  SaveOutcome,
+  SaveRefusal,
+  SaveRequestResult,
+  SaveResult,
+  Trigger,
+} from './CommandResults';
 
 export type SaveOptions = {
   /** Defaults to the default length for the watch, and to the selected length otherwise. */

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useRuntime } from '../RuntimeContext';
+
 import type { CommandEvent } from './CommandResults';
 
 /** Call once, near the root, to present the results of every trigger. */

@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ICONS, type IconSymbol } from './icons';

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { COMPACT_TEXT_SCALE, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconSymbol } from './icons';

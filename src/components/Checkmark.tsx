@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
+import { createStylesHook } from '../theme/useColors';
+
 import { Icon } from './Icon';
 import { ICONS } from './icons';
-import { createStylesHook } from '../theme/useColors';
 
 type Props = { state: boolean | 'mixed' };
 

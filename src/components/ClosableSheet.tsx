@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseScreen } from './useCloseScreen';
 import { GlassButton } from './GlassButton';
 import { ICONS } from './icons';
 import { Sheet } from './Sheet';
+import { useCloseScreen } from './useCloseScreen';
 
 type Props = { title: string; children: ReactNode };
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconSymbol } from './icons';

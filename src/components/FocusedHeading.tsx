@@ -1,8 +1,9 @@
 import { useEffect, useRef, type ComponentProps } from 'react';
 import { AccessibilityInfo, Platform, type Text } from 'react-native';
 
-import { AppText } from './AppText';
 import { MOTION_DURATION_MS } from '../theme/tokens';
+
+import { AppText } from './AppText';
 
 const sendAccessibilityEvent = Platform.select({
   native: AccessibilityInfo.sendAccessibilityEvent,

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { COMPACT_TEXT_SCALE, TOUCH_TARGET_SIZE } from '../theme/tokens';
+
 import { AppText } from './AppText';
 import { GlassSurface } from './GlassSurface';
 import { Icon } from './Icon';

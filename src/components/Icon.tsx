@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/useColors';
+
 import type { IconSymbol } from './icons';
 
 type Props = { symbol: IconSymbol; size?: number; color?: ColorName };

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { TOUCH_TARGET_SIZE } from '../theme/tokens';
+
 import { Icon } from './Icon';
 import type { IconSymbol } from './icons';
 import { Touchable, type TouchableProps } from './Touchable';

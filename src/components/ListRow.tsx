@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { SCREEN_PADDING } from '../theme/tokens';
 import { createStylesHook } from '../theme/useColors';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ICONS, type IconSymbol } from './icons';

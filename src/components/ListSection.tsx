@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING } from '../theme/tokens';
 import { createStylesHook } from '../theme/useColors';
+
 import { AppText } from './AppText';
 
 type Props = { title?: string; footer?: string; separatorInset?: number; children: ReactNode };

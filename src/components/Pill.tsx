@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { COMPACT_TEXT_SCALE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ICONS, type IconSymbol } from './icons';

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { COMPACT_TEXT_SCALE } from '../theme/tokens';
 import { createStylesHook } from '../theme/useColors';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ICONS } from './icons';

@@ -2,11 +2,11 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { useCloseScreen } from './useCloseScreen';
 import { GlassButton } from './GlassButton';
 import { ICONS } from './icons';
 import { TabBarInsetContext } from './TabBarInsetContext';
 import { TabScreen } from './TabScreen';
+import { useCloseScreen } from './useCloseScreen';
 
 type Props = { title: string; children: ReactNode };
 

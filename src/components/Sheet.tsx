@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COMPACT_TEXT_SCALE, CONTENT_COLUMN, SCREEN_PADDING } from '../theme/tokens';
 import { createStylesHook } from '../theme/useColors';
+
 import { AppText } from './AppText';
 
 type Props = {

@@ -3,13 +3,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { createStylesHook } from '../theme/useColors';
+import { clampNumber } from '../utils/clampNumber';
+
 import { getAdjustableProps } from './getAdjustableProps';
 import { playHaptic } from './playHaptic';
 import { useDragDraft } from './useDragDraft';
 import { useLayoutSize } from './useLayoutSize';
-import { TOUCH_TARGET_SIZE } from '../theme/tokens';
-import { createStylesHook } from '../theme/useColors';
-import { clampNumber } from '../utils/clampNumber';
 
 type Props = {
   label: string;

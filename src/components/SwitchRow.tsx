@@ -1,6 +1,7 @@
 import { Switch } from 'react-native';
 
 import { useColors } from '../theme/useColors';
+
 import { ListRow, type ListRowProps } from './ListRow';
 
 type Props = Pick<ListRowProps, 'label' | 'subtitle' | 'icon' | 'disabled'> & {

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SCREEN_PADDING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+
 import { AppText } from './AppText';
 import { TabBarBackdrop } from './TabBarBackdrop';
 

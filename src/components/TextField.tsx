@@ -2,6 +2,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { TEXT_STYLES, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { createStylesHook, useColors } from '../theme/useColors';
+
 import { AppText } from './AppText';
 import { useIosAnnouncement } from './useIosAnnouncement';
 

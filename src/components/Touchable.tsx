@@ -1,6 +1,7 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '../theme/tokens';
+
 import { playHaptic, type HapticKind } from './playHaptic';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {

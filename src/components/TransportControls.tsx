@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme/useColors';
+
 import { IconButton } from './IconButton';
 import { ICONS } from './icons';
 import { Touchable } from './Touchable';

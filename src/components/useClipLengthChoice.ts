@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTierLimits } from '../billing/useTierLimits';
 import { parseClipLength } from '../settings/clipLength';
+
 import { useDialogs } from './dialogs/useDialogs';
 import { TIME_INPUT_PROPS } from './timeInputProps';
 import { usePremiumGate } from './usePremiumGate';

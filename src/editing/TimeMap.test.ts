@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 
-import { createDefaultRecipe } from './EditRecipe';
-import { createTimeMap, mapOutputToSourceMs, mapSourceToOutputMs } from './TimeMap';
 import {
   countKeptMilliseconds,
   createSourceClip,
   PROPERTY_OPTIONS,
   validEditArbitrary,
 } from '../../test/fixtures/editArbitraries';
+
+import { createDefaultRecipe } from './EditRecipe';
+import { createTimeMap, mapOutputToSourceMs, mapSourceToOutputMs } from './TimeMap';
 
 const timeMapWithCut = createTimeMap(
   { ...createDefaultRecipe(60_000), cuts: [{ startMs: 20_000, endMs: 25_000 }] },

@@ -1,7 +1,8 @@
-import { getTrimRange, type EditRecipe, type SourceClips } from './EditRecipe';
-import { getRangeLengthMs, getTotalLengthMs, subtractRanges } from './timeRanges';
 import type { TimeRange } from '../media/RenderPlan';
 import { clampNumber } from '../utils/clampNumber';
+
+import { getTrimRange, type EditRecipe, type SourceClips } from './EditRecipe';
+import { getRangeLengthMs, getTotalLengthMs, subtractRanges } from './timeRanges';
 
 /**
  * Relates source time, in which the whole source clips follow one another, to output time, which is

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { PROPERTY_OPTIONS, validEditArbitrary } from '../../test/fixtures/editArbitraries';
+
 import { createCut } from './createCut';
 import { createDefaultRecipe } from './EditRecipe';
-import { PROPERTY_OPTIONS, validEditArbitrary } from '../../test/fixtures/editArbitraries';
 
 const defaultRecipe = createDefaultRecipe(60_000);
 

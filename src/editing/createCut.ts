@@ -1,6 +1,7 @@
+import type { TimeRange } from '../media/RenderPlan';
+
 import { getTrimRange, type EditRecipe } from './EditRecipe';
 import { getRangeLengthMs, subtractRanges } from './timeRanges';
-import type { TimeRange } from '../media/RenderPlan';
 
 const ROUNDING_MS = 100;
 

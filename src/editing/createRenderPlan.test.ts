@@ -1,9 +1,5 @@
 import fc from 'fast-check';
 
-import { createAudioPlan, createRenderPlan } from './createRenderPlan';
-import { createDefaultRecipe } from './EditRecipe';
-import { createTimeMap } from './TimeMap';
-import { getTotalLengthMs } from './timeRanges';
 import {
   createSourceClip,
   PROPERTY_OPTIONS,
@@ -11,6 +7,11 @@ import {
 } from '../../test/fixtures/editArbitraries';
 import type { ClipType } from '../clips/Clip';
 import type { AudioPlan } from '../media/RenderPlan';
+
+import { createAudioPlan, createRenderPlan } from './createRenderPlan';
+import { createDefaultRecipe } from './EditRecipe';
+import { createTimeMap } from './TimeMap';
+import { getTotalLengthMs } from './timeRanges';
 
 const BIT_RATE = 96_000;
 const defaultRecipe = createDefaultRecipe(60_000);

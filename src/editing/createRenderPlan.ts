@@ -1,8 +1,9 @@
+import type { ClipType } from '../clips/Clip';
+import type { AudioPlan, FileSource, RenderPlan, TimeRange } from '../media/RenderPlan';
+
 import type { EditRecipe, SourceClips } from './EditRecipe';
 import { createTimeMap, mapOutputToSourceMs, type TimeMap } from './TimeMap';
 import { intersectRanges, shiftRange } from './timeRanges';
-import type { ClipType } from '../clips/Clip';
-import type { AudioPlan, FileSource, RenderPlan, TimeRange } from '../media/RenderPlan';
 
 export type Fades = Pick<EditRecipe, 'fadeInMs' | 'fadeOutMs'>;
 

@@ -1,11 +1,12 @@
-import { createDefaultRecipe, type EditRecipe } from './EditRecipe';
-import { exportCopy } from './exportCopy';
-import { getExportFailure } from './exportErrors';
 import { addTestClip, type TestClipOptions } from '../../test/helpers/addTestClip';
+import { flushPromises } from '../../test/helpers/recordingHelpers';
 import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import type { Clip } from '../clips/Clip';
 import type { OperationOptions } from '../media/MediaEngine';
-import { flushPromises } from '../../test/helpers/recordingHelpers';
+
+import { createDefaultRecipe, type EditRecipe } from './EditRecipe';
+import { exportCopy } from './exportCopy';
+import { getExportFailure } from './exportErrors';
 
 const DURATION_MS = 4000;
 

@@ -1,10 +1,3 @@
-import { createRenderPlan, getOutputType } from './createRenderPlan';
-import type { EditRecipe, SourceClips } from './EditRecipe';
-import { EditorLockedError, getExportFailure, InvalidRecipeError } from './exportErrors';
-import { mapMarkers, mapTranscriptSegments } from './mapAnnotations';
-import { readAvailableClips } from './readAvailableClips';
-import { createTimeMap, type TimeMap } from './TimeMap';
-import { validateRecipe } from './validateRecipe';
 import { getTierLimits } from '../billing/getTierLimits';
 import type { EntitlementRepository } from '../billing/loadEntitlement';
 import type { Clip } from '../clips/Clip';
@@ -13,12 +6,20 @@ import { hasClip } from '../clips/clipRows';
 import type { ClipLibrary } from '../clips/startClipLibrary';
 import { i18next } from '../i18n/i18n';
 import { MediaError, type MediaEngine, type OperationOptions } from '../media/MediaEngine';
+import type { RenderPlan } from '../media/RenderPlan';
 import type { SettingsRepository } from '../settings/loadSettings';
 import { AUDIO_BIT_RATES } from '../settings/Settings';
 import { getTemporaryPath } from '../storage/paths';
-import { trackBackground, waitForForeground } from '../utils/foreground';
 import type { AppLifecycle } from '../utils/AppLifecycle';
-import type { RenderPlan } from '../media/RenderPlan';
+import { trackBackground, waitForForeground } from '../utils/foreground';
+
+import { createRenderPlan, getOutputType } from './createRenderPlan';
+import type { EditRecipe, SourceClips } from './EditRecipe';
+import { EditorLockedError, getExportFailure, InvalidRecipeError } from './exportErrors';
+import { mapMarkers, mapTranscriptSegments } from './mapAnnotations';
+import { readAvailableClips } from './readAvailableClips';
+import { createTimeMap, type TimeMap } from './TimeMap';
+import { validateRecipe } from './validateRecipe';
 
 type Dependencies = {
   services: { mediaEngine: MediaEngine; appLifecycle: AppLifecycle; createId: () => string };

@@ -1,5 +1,6 @@
-import type { RecipeIssue } from './validateRecipe';
 import { isStorageError, MediaError } from '../media/MediaEngine';
+
+import type { RecipeIssue } from './validateRecipe';
 
 export class EditorLockedError extends Error {
   constructor() {

@@ -1,8 +1,5 @@
 import fc from 'fast-check';
 
-import { createDefaultRecipe } from './EditRecipe';
-import { mapMarkers, mapTranscriptSegments } from './mapAnnotations';
-import { createTimeMap } from './TimeMap';
 import {
   countKeptMilliseconds,
   createSourceClip,
@@ -10,6 +7,10 @@ import {
   PROPERTY_OPTIONS,
   validEditArbitrary,
 } from '../../test/fixtures/editArbitraries';
+
+import { createDefaultRecipe } from './EditRecipe';
+import { mapMarkers, mapTranscriptSegments } from './mapAnnotations';
+import { createTimeMap } from './TimeMap';
 
 describe('mapMarkers', () => {
   test('a marker follows its audio or is dropped with it, for any valid recipe', () => {

@@ -1,6 +1,7 @@
+import type { TimeRange } from '../media/RenderPlan';
+
 import { mapSourceToOutputMs, type TimeMap } from './TimeMap';
 import { getRangeLengthMs, getTotalLengthMs, intersectRanges, shiftRange } from './timeRanges';
-import type { TimeRange } from '../media/RenderPlan';
 
 /** Moves the markers of source clip `clipIndex` into the copy, and drops those in removed parts. */
 export function mapMarkers<Marker extends { offsetMs: number }>(

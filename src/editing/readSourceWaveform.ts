@@ -1,7 +1,8 @@
-import type { SourceClips } from './EditRecipe';
-import { getClipRanges } from './TimeMap';
 import type { ClipLibrary } from '../clips/startClipLibrary';
 import { PEAK_INTERVAL_MS } from '../media/peaks';
+
+import type { SourceClips } from './EditRecipe';
+import { getClipRanges } from './TimeMap';
 
 export type SourceWaveform = { peaks: Uint8Array; markersMs: number[] };
 

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useRuntime } from '../RuntimeContext';
+
 import type { EditRecipe } from './EditRecipe';
 import { exportCopy } from './exportCopy';
 import { getExportFailure, type ExportFailure } from './exportErrors';

@@ -3,6 +3,7 @@ import { useMemo, useReducer } from 'react';
 
 import type { Clip } from '../clips/Clip';
 import { useRuntime } from '../RuntimeContext';
+
 import { createAudioPlan } from './createRenderPlan';
 import { createEditHistory, reduceEditHistory } from './EditHistory';
 import { createDefaultRecipe, type EditRecipe, type SourceClips } from './EditRecipe';

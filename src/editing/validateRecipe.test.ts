@@ -1,7 +1,8 @@
+import { createSourceClip } from '../../test/fixtures/editArbitraries';
+
 import { createDefaultRecipe, type EditRecipe } from './EditRecipe';
 import type { EditTool } from './editTools';
 import { getIssueMessage, validateRecipe } from './validateRecipe';
-import { createSourceClip } from '../../test/fixtures/editArbitraries';
 
 function validateChanges(changes: Partial<EditRecipe>, durationMs = 60_000) {
   const recipe = { ...createDefaultRecipe(durationMs), ...changes };

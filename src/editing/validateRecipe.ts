@@ -1,3 +1,5 @@
+import { i18next } from '../i18n/i18n';
+
 import {
   MAXIMUM_FADE_MS,
   MAXIMUM_OUTPUT_MS,
@@ -12,7 +14,6 @@ import {
 import type { EditTool } from './editTools';
 import { createTimeMap } from './TimeMap';
 import { getTotalLengthMs } from './timeRanges';
-import { i18next } from '../i18n/i18n';
 
 export type RecipeIssueCause =
   | 'trimOutsideClip'

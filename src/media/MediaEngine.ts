@@ -1,5 +1,6 @@
-import type { AudioPlan, RenderPlan } from './RenderPlan';
 import { InsufficientStorageError } from '../storage/freeSpace';
+
+import type { AudioPlan, RenderPlan } from './RenderPlan';
 
 export type MediaInfo = {
   /** Cover art is not video. */

@@ -1,3 +1,8 @@
+import type { FileStore } from '../storage/FileStore';
+import { InsufficientStorageError } from '../storage/freeSpace';
+import { getTemporaryPath } from '../storage/paths';
+import { tryDeletePath } from '../storage/tryDeletePath';
+
 import { MediaError } from './MediaEngine';
 import type {
   MediaStages,
@@ -7,10 +12,6 @@ import type {
   StageResult,
 } from './MediaStages';
 import { sumValues } from './planDuration';
-import type { FileStore } from '../storage/FileStore';
-import { InsufficientStorageError } from '../storage/freeSpace';
-import { getTemporaryPath } from '../storage/paths';
-import { tryDeletePath } from '../storage/tryDeletePath';
 
 type EngineDependencies = {
   stages: MediaStages;

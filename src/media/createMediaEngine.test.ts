@@ -1,4 +1,3 @@
-import type { PcmSource } from './RenderPlan';
 import {
   createFakeMediaEngine,
   type FakeMediaEngine,
@@ -7,6 +6,8 @@ import { createFakeAudio, createFakeVideo, decodeWav } from '../../dev/fakes/med
 import { getBytesView } from '../../dev/fakes/media/wav';
 import { createMemoryFileStore, type MemoryFileStore } from '../../dev/fakes/MemoryFileStore';
 import { createFileSource, createRenderPlan } from '../../test/helpers/createRenderPlan';
+
+import type { PcmSource } from './RenderPlan';
 
 const EDIT_PLAN = createRenderPlan([createFileSource('source.m4a', [0, 400], [600, 1000])]);
 const EDIT_STAGES = ['probeFile', 'decodeAudio', 'processAudio', 'encodeAudio'] as const;

@@ -1,3 +1,6 @@
+import type { FileStore } from '../storage/FileStore';
+import { assertFreeSpace, assertTemporarySpace } from '../storage/freeSpace';
+
 import { selectOutputFormat } from './audioFormat';
 import { estimateAudioBytes } from './estimateOutputBytes';
 import { MediaError, type MediaEngine, type PcmExportOptions } from './MediaEngine';
@@ -17,8 +20,6 @@ import { renderComposedVideo } from './renderComposedVideo';
 import type { AudioPlan, RenderPlan } from './RenderPlan';
 import { renderRemuxedVideo } from './renderRemuxedVideo';
 import { validatePcmExport, validateRenderPlan } from './validatePlan';
-import type { FileStore } from '../storage/FileStore';
-import { assertFreeSpace, assertTemporarySpace } from '../storage/freeSpace';
 
 function assertOutputIsNotSource(plan: AudioPlan, outputPath: string): void {
   if (plan.sources.some((source) => source.kind === 'file' && source.path === outputPath)) {

@@ -1,7 +1,8 @@
+import type { FileStore } from '../storage/FileStore';
+
 import { BYTES_PER_SAMPLE, type PcmFormat, type VideoSize } from './MediaStages';
 import { getPlanDurationMs, sumValues } from './planDuration';
 import type { RenderPlan } from './RenderPlan';
-import type { FileStore } from '../storage/FileStore';
 
 const CONTAINER_OVERHEAD_FACTOR = 1.05;
 /** About 16 Mb/s at 1080p, the upper end of the platforms' default encoder settings. */

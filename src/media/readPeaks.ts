@@ -1,9 +1,10 @@
+import { assertTemporarySpace } from '../storage/freeSpace';
+
 import { estimatePcmBytes } from './estimateOutputBytes';
 import { type Operation } from './Operation';
 import { PEAK_INTERVAL_MS } from './peaks';
 import { DURATION_TOLERANCE_MS, probeFile } from './probeSources';
 import type { TimeRange } from './RenderPlan';
-import { assertTemporarySpace } from '../storage/freeSpace';
 
 /** Bounds the temporary file at any duration. A multiple of `PEAK_INTERVAL_MS`. */
 const WINDOW_MS = 120_000;

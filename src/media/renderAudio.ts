@@ -1,11 +1,11 @@
 import { limitBitRate, selectOutputFormat } from './audioFormat';
 import { estimatePcmBytes } from './estimateOutputBytes';
+import { convertMsToFrames } from './frameConversion';
 import type { PcmFormat, PcmInput, ProcessRequest, FileRange } from './MediaStages';
 import type { Operation } from './Operation';
 import { getPlanDurationMs, getSourceDurationMs, sumValues } from './planDuration';
 import { getSourceFormat, type ProbedSource } from './probeSources';
 import { NO_EFFECTS, type AudioEffects, type PcmSource, type RenderPlan } from './RenderPlan';
-import { convertMsToFrames } from './frameConversion';
 
 export type ProbedAudioPlan = { sources: ProbedSource[]; effects: AudioEffects };
 export type ProbedRenderPlan = Omit<RenderPlan, 'sources'> & ProbedAudioPlan;

@@ -1,10 +1,11 @@
+import { assertFreeSpace } from '../storage/freeSpace';
+
 import { estimateAudioBytes, estimateOutputBytes } from './estimateOutputBytes';
 import { MediaError } from './MediaEngine';
 import type { VideoSize } from './MediaStages';
 import type { Operation } from './Operation';
 import { getSourceFormat } from './probeSources';
 import { estimateTemporaryPcmBytes, renderAudioTrack, type ProbedRenderPlan } from './renderAudio';
-import { assertFreeSpace } from '../storage/freeSpace';
 
 const WEIGHTS = { audio: 1, video: 9 };
 

@@ -1,8 +1,9 @@
-import { MediaError, type MediaErrorCode } from './MediaEngine';
 import { createFakeMediaEngine } from '../../dev/fakes/media/createFakeMediaEngine';
 import { createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
 import { createMemoryFileStore } from '../../dev/fakes/MemoryFileStore';
 import { createRenderPlan } from '../../test/helpers/createRenderPlan';
+
+import { MediaError, type MediaErrorCode } from './MediaEngine';
 
 type SaveOptions = { allowsVideoLoss?: boolean; signal?: AbortSignal };
 

@@ -1,3 +1,5 @@
+import { assertFreeSpace } from '../storage/freeSpace';
+
 import { estimateAudioBytes, estimateComposedBytes, sumFileBytes } from './estimateOutputBytes';
 import { isStorageError, MediaError } from './MediaEngine';
 import type { FileRange, VideoSize } from './MediaStages';
@@ -14,7 +16,6 @@ import {
 import { probeFile } from './probeSources';
 import { estimateTemporaryPcmBytes, renderAudioTrack, type ProbedRenderPlan } from './renderAudio';
 import { roundToEvenSize } from './renderComposedVideo';
-import { assertFreeSpace } from '../storage/freeSpace';
 import type { RemuxedVideoOutput } from './RenderPlan';
 
 type VideoTask = {

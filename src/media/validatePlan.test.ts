@@ -1,6 +1,7 @@
+import { createFileSource, createRenderPlan } from '../../test/helpers/createRenderPlan';
+
 import type { RenderPlan, RenderSource } from './RenderPlan';
 import { validatePcmExport, validateRenderPlan } from './validatePlan';
-import { createFileSource, createRenderPlan } from '../../test/helpers/createRenderPlan';
 
 const FILE_SOURCE = createFileSource('clip.m4a', [0, 1000]);
 const PCM_SOURCE: RenderSource = {

@@ -1,7 +1,8 @@
-import { startPermissions } from './startPermissions';
 import { createFakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 import { flushPromises } from '../../test/helpers/recordingHelpers';
+
 import type { PermissionService } from './PermissionService';
+import { startPermissions } from './startPermissions';
 
 async function startUndeterminedPermissions() {
   const service: jest.Mocked<PermissionService> = {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { AppLifecycle } from '../utils/AppLifecycle';
+
 import {
   PERMISSION_NAMES,
   type PermissionName,

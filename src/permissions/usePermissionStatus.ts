@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../RuntimeContext';
+
 import type { PermissionName, PermissionStatus } from './PermissionService';
 
 export function usePermissionStatus(name: PermissionName): PermissionStatus {

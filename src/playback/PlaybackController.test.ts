@@ -1,7 +1,8 @@
-import { PlaybackController } from './PlaybackController';
-import type { PlaybackSource } from './PlaybackState';
 import { createMemoryFileStore } from '../../dev/fakes/MemoryFileStore';
 import { createTestPlaybackServices } from '../../test/fakes/playback/createTestPlaybackServices';
+
+import { PlaybackController } from './PlaybackController';
+import type { PlaybackSource } from './PlaybackState';
 
 const FIRST: PlaybackSource = { id: 'first', path: 'first.m4a', type: 'audio', durationMs: 60_000 };
 const SECOND: PlaybackSource = { ...FIRST, id: 'second', path: 'second.m4a' };

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand';
 
+import { clampNumber } from '../utils/clampNumber';
+
 import type { PlaybackServices, PlayerEvent } from './PlaybackServices';
 import {
   INITIAL_SOURCE_STATE,
@@ -9,7 +11,6 @@ import {
   type PlaybackSource,
   type PlaybackState,
 } from './PlaybackState';
-import { clampNumber } from '../utils/clampNumber';
 
 /**
  * Owns the app's only player. A method that takes a `source` loads it first, which stops any other.

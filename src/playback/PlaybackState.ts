@@ -1,6 +1,7 @@
-import type { MediaPlayer } from './PlaybackServices';
 import type { Clip, ClipType } from '../clips/Clip';
 import type { TimeRange } from '../media/RenderPlan';
+
+import type { MediaPlayer } from './PlaybackServices';
 
 export const MINIMUM_PLAYBACK_RATE = 0.5;
 export const MAXIMUM_PLAYBACK_RATE = 2;

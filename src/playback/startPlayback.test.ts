@@ -1,8 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { getClipSource } from './PlaybackState';
 import { addTestClip } from '../../test/helpers/addTestClip';
 import { startTestRuntime } from '../../test/helpers/startTestRuntime';
+
+import { getClipSource } from './PlaybackState';
 
 async function startWithClip() {
   const runtime = await startTestRuntime();

@@ -1,8 +1,9 @@
+import type { ClipLibrary } from '../clips/startClipLibrary';
+import type { Database } from '../storage/Database';
+
 import { PlaybackController } from './PlaybackController';
 import type { PlaybackServices } from './PlaybackServices';
 import { startSessionCoordinator } from './startSessionCoordinator';
-import type { ClipLibrary } from '../clips/startClipLibrary';
-import type { Database } from '../storage/Database';
 
 type Dependencies = {
   services: PlaybackServices & { audioSession: { isSpeakerOutput: () => boolean } };
@@ -20,7 +21,8 @@ export async function startPlayback({ services, database, clips }: Dependencies)
   async function refreshClipTitle(): Promise<void> {
     const { source } = store.getState();
     if (source?.clipTitle === undefined) return;
-    const clip = await clips.getClip(source.id);
+    // After a failed read, the lock screen keeps the previous title.
+    const clip = await clips.getClip(source.id).catch(() => null);
     if (clip && clip.title !== source.clipTitle && store.getState().source === source) {
       store.setState({ source: { ...source, clipTitle: clip.title } });
     }

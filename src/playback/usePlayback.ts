@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../RuntimeContext';
+
 import { selectSourceState, type PlaybackStatus, type SourceState } from './PlaybackState';
 
 /**

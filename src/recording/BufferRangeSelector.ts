@@ -1,7 +1,9 @@
+import { convertFramesToMs, convertMsToFrames } from '../media/frameConversion';
 import { PEAK_INTERVAL_MS } from '../media/peaks';
 import type { AudioPlan, TimeRange } from '../media/RenderPlan';
 import { MINIMUM_CLIP_SEC } from '../settings/clipLength';
 import { clampNumber } from '../utils/clampNumber';
+
 import {
   getDurationMs,
   getWallClockTime,
@@ -13,7 +15,6 @@ import type { RollingBuffer } from './buffer/RollingBuffer';
 import type { SegmentStore } from './buffer/SegmentStore';
 import type { RecordingMode } from './RecorderSession';
 import { createAudioPlan } from './saving/ClipRenderer';
-import { convertFramesToMs, convertMsToFrames } from '../media/frameConversion';
 
 /**
  * The buffer as it was when Rewind opened. Its files stay on disk until `closeSelector`, also past

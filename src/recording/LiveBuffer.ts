@@ -1,6 +1,7 @@
+import { convertFramesToMs } from '../media/frameConversion';
+
 import { getDurationMs, listOffsetMarkers, type OffsetMarker } from './buffer/BufferSnapshot';
 import type { RollingBuffer } from './buffer/RollingBuffer';
-import { convertFramesToMs } from '../media/frameConversion';
 
 const RECENT_MS = 30_000;
 const OVERVIEW_INTERVAL_MS = 1000;

@@ -2,7 +2,9 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import { i18next } from '../i18n/i18n';
+import { convertFramesToMs } from '../media/frameConversion';
 import type { AppLifecycle } from '../utils/AppLifecycle';
+
 import { getWallClockTime } from './buffer/BufferSnapshot';
 import { BUFFER_CAPACITY_MS } from './buffer/frames';
 import { resampleLinearly } from './buffer/resampleLinearly';
@@ -13,7 +15,6 @@ import type { InterruptionReason, RecordingMode } from './RecorderSession';
 import type { StorageMonitor } from './StorageMonitor';
 import type { VideoCapture } from './video/VideoCapture';
 import { VoiceResumePolicy } from './VoiceResumePolicy';
-import { convertFramesToMs } from '../media/frameConversion';
 
 export type RecorderState = {
   captureState: 'idle' | 'recording' | 'interrupted';

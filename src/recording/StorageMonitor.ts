@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import type { FileStore } from '../storage/FileStore';
 import { isDiskFull, LOW_FREE_BYTES } from '../storage/freeSpace';
+
 import { SEGMENT_MS } from './buffer/frames';
 
 export class StorageMonitor {

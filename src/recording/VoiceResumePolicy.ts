@@ -1,5 +1,6 @@
-import type { InterruptionReason } from './RecorderSession';
 import { createEmitter } from '../utils/createEmitter';
+
+import type { InterruptionReason } from './RecorderSession';
 
 /** An interruption that began earlier than this was not caused by the voice command. */
 const MAXIMUM_VOICE_COMMAND_MS = 60_000;

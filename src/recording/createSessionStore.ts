@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import type { Recorder } from './Recorder';
-import type { RecorderSession } from './RecorderSession';
 import { getTierLimits } from '../billing/getTierLimits';
 import type { EntitlementRepository } from '../billing/loadEntitlement';
 import type { SettingsRepository } from '../settings/loadSettings';
+
+import type { Recorder } from './Recorder';
+import type { RecorderSession } from './RecorderSession';
 import type { SaveQueue } from './saving/SaveQueue';
 import type { StorageMonitor } from './StorageMonitor';
 import type { VideoCapture } from './video/VideoCapture';

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand';
 
-import type { AudioSession } from './AudioSession';
 import { getTierLimits } from '../billing/getTierLimits';
 import type { EntitlementRepository } from '../billing/loadEntitlement';
 import type { ClipLibrary } from '../clips/startClipLibrary';
@@ -9,6 +8,8 @@ import type { SettingsRepository } from '../settings/loadSettings';
 import type { Database } from '../storage/Database';
 import type { FileStore } from '../storage/FileStore';
 import type { AppLifecycle } from '../utils/AppLifecycle';
+
+import type { AudioSession } from './AudioSession';
 import { restoreBuffer } from './buffer/restoreBuffer';
 import { SegmentStore } from './buffer/SegmentStore';
 import { BufferRangeSelector } from './BufferRangeSelector';

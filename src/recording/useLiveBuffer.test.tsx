@@ -2,6 +2,7 @@ import { act, render } from '@testing-library/react-native';
 
 import { startRecordingRuntime } from '../../test/helpers/recordingHelpers';
 import { RuntimeContext } from '../RuntimeContext';
+
 import { useBufferedSec, useOverviewWaveform, useRecentWaveform } from './useLiveBuffer';
 import { useRecorderSession } from './useRecorderSession';
 

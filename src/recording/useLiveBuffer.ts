@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../RuntimeContext';
+
 import type { BufferWaveform } from './LiveBuffer';
 
 // Call these hooks in leaf components, so that a timer or a waveform re-renders only itself.

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../RuntimeContext';
+
 import type { RecorderSession } from './RecorderSession';
 
 /** Does not re-render as samples arrive. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Database } from '../storage/Database';
+
 import { createSettingsSchema, type Settings } from './Settings';
 
 export type SettingsRepository = {

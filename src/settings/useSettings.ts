@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../RuntimeContext';
+
 import type { Settings } from './Settings';
 
 export function useSettings(): Settings {

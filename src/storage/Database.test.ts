@@ -1,4 +1,5 @@
 import { openSqlJsConnection } from '../../test/fakes/SqlJsConnection';
+
 import { createDatabase } from './Database';
 
 async function openNumberDatabase() {

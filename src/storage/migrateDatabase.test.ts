@@ -1,5 +1,6 @@
-import { migrateDatabase, NewerDatabaseError } from './migrateDatabase';
 import { openSqlJsConnection } from '../../test/fakes/SqlJsConnection';
+
+import { migrateDatabase, NewerDatabaseError } from './migrateDatabase';
 
 const FIRST_MIGRATION = 'CREATE TABLE numbers (value INTEGER); INSERT INTO numbers VALUES (1);';
 const SECOND_MIGRATION = 'UPDATE numbers SET value = value + 1;';

@@ -1,17 +1,18 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
+import type { Clip } from '../clips/Clip';
+import type { ClipLibrary } from '../clips/startClipLibrary';
+import type { SettingsRepository } from '../settings/loadSettings';
+import { rejectOnAbort, throwIfAborted } from '../utils/abortSignal';
+import { createEmitter } from '../utils/createEmitter';
+
 import type {
   Transcriber,
   TranscriptionFailureReason,
   TranscriptionProgress,
   TranscriptionResult,
 } from './Transcriber';
-import type { Clip } from '../clips/Clip';
-import type { ClipLibrary } from '../clips/startClipLibrary';
-import type { SettingsRepository } from '../settings/loadSettings';
-import { rejectOnAbort, throwIfAborted } from '../utils/abortSignal';
-import { createEmitter } from '../utils/createEmitter';
 
 export type TranscriptionJob = { language: string } & ({ phase: 'queued' } | TranscriptionProgress);
 
@@ -108,6 +109,10 @@ export function createTranscriptionQueue({ services, clips, settings }: Dependen
         failureEmitter.emitEvent({ clip, reason, isAutomatic });
       }
       return result.status;
+    } catch {
+      // Only the read of the clip rejects.
+      setFailureReason(clipId, 'recognition');
+      return 'failed';
     } finally {
       activeRequests.delete(clipId);
       setJob(clipId, undefined);

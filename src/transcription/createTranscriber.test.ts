@@ -1,9 +1,10 @@
-import { createTranscriber } from './createTranscriber';
-import { SpeechRecognizerError, type SpeechRecognizer } from './SpeechRecognizer';
-import type { SupportedLocales, TranscriptionProgress } from './Transcriber';
 import { createMemoryFileStore } from '../../dev/fakes/MemoryFileStore';
 import { MediaError, type MediaEngine } from '../media/MediaEngine';
 import { TEMPORARY_DIRECTORY } from '../storage/paths';
+
+import { createTranscriber } from './createTranscriber';
+import { SpeechRecognizerError, type SpeechRecognizer } from './SpeechRecognizer';
+import type { SupportedLocales, TranscriptionProgress } from './Transcriber';
 
 /** 80 s of sound with a pause around 40 s. */
 const FILE = {

@@ -1,3 +1,10 @@
+import { MediaError, type MediaEngine } from '../media/MediaEngine';
+import { NO_EFFECTS, type TimeRange } from '../media/RenderPlan';
+import type { FileStore } from '../storage/FileStore';
+import { getTemporaryPath } from '../storage/paths';
+import { throwIfAborted } from '../utils/abortSignal';
+import { clampNumber } from '../utils/clampNumber';
+
 import { groupWords, splitIntoWords } from './groupWords';
 import { matchLocale, type LocaleMatch } from './matchLocale';
 import { planChunks } from './planChunks';
@@ -13,12 +20,6 @@ import type {
   TranscriptionOptions,
   TranscriptionResult,
 } from './Transcriber';
-import { MediaError, type MediaEngine } from '../media/MediaEngine';
-import { NO_EFFECTS, type TimeRange } from '../media/RenderPlan';
-import type { FileStore } from '../storage/FileStore';
-import { getTemporaryPath } from '../storage/paths';
-import { throwIfAborted } from '../utils/abortSignal';
-import { clampNumber } from '../utils/clampNumber';
 
 type Dependencies = {
   /** In order of preference. */

@@ -1,7 +1,8 @@
-import { findClosestLocale, matchLocale } from './matchLocale';
-import type { SupportedLocales } from './Transcriber';
 import { transcript } from '../i18n/en/transcript';
 import { i18next } from '../i18n/i18n';
+
+import { findClosestLocale, matchLocale } from './matchLocale';
+import type { SupportedLocales } from './Transcriber';
 
 type ListedLanguage = keyof typeof transcript.languages;
 

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { planChunks } from './planChunks';
 import { PEAK_INTERVAL_MS } from '../media/peaks';
 import type { TimeRange } from '../media/RenderPlan';
+
+import { planChunks } from './planChunks';
 
 function createPeaks(durationMs: number, silences: TimeRange[] = []): Uint8Array {
   const peaks = new Uint8Array(Math.ceil(durationMs / PEAK_INTERVAL_MS)).fill(120);

@@ -1,8 +1,8 @@
 import { FAKE_SEGMENTS } from '../../test/fakes/transcription/FakeTranscriber';
 import { addTestClip, type TestClipOptions } from '../../test/helpers/addTestClip';
 import { createTestServices } from '../../test/helpers/createTestServices';
-import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 import { relaunchRuntime } from '../../test/helpers/recordingHelpers';
+import { startTestRuntime, type TestRuntime } from '../../test/helpers/startTestRuntime';
 
 const OLD_SEGMENTS = [{ startMs: 0, endMs: 900, text: 'Old text', language: 'en-US' }];
 

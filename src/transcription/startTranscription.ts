@@ -1,8 +1,9 @@
-import { createTranscriptionQueue } from './TranscriptionQueue';
-import type { TranscriptionServices } from './TranscriptionServices';
 import type { ClipLibrary } from '../clips/startClipLibrary';
 import type { Permissions } from '../permissions/startPermissions';
 import type { SettingsRepository } from '../settings/loadSettings';
+
+import { createTranscriptionQueue } from './TranscriptionQueue';
+import type { TranscriptionServices } from './TranscriptionServices';
 
 type Dependencies = {
   services: TranscriptionServices;

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { runInNewContext } from 'node:vm';
 
-import { recordingActivity } from './RecordingActivity';
 import type { IndicatorStatus } from '../commands/remote/RecordingIndicator';
+
+import { recordingActivity } from './RecordingActivity';
 
 // Babel turns the layout into source text, which the widget extension evaluates without imports.
 jest.mock('expo-widgets', () => ({

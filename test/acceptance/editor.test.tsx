@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { addTestClip } from '../helpers/addTestClip';
 import { renderApp } from '../helpers/renderApp';
 import { startTestRuntime } from '../helpers/startTestRuntime';
 import { dragTimeline, layOutTimeline, typeStepperTime } from '../helpers/timelineHelpers';
-import { addTestClip } from '../helpers/addTestClip';
 import { pressButton, pressControl } from '../helpers/userActions';
 
 test('acceptance 5: a trim and a cut export a 25 s copy, and the original is still 60 s', async () => {

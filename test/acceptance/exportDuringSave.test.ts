@@ -1,7 +1,7 @@
 import { createDefaultRecipe } from '../../src/editing/EditRecipe';
 import { exportCopy } from '../../src/editing/exportCopy';
-import { startRecordingRuntime } from '../helpers/recordingHelpers';
 import { addTestClip } from '../helpers/addTestClip';
+import { startRecordingRuntime } from '../helpers/recordingHelpers';
 
 async function startExportWhileRecording(
   pausedStage: 'decodeAudio' | 'processAudio' | 'composeVideo' | 'computePeaks',

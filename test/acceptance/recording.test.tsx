@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { listBufferPaths, LOW_SAMPLE_RATE } from '../helpers/recordingHelpers';
-import { enterCustomLength, pressControl, startRecordingFor } from '../helpers/userActions';
 import { flushUpdates, renderApp } from '../helpers/renderApp';
+import { enterCustomLength, pressControl, startRecordingFor } from '../helpers/userActions';
 
 test('acceptance 1: saves the last 30 seconds to the Library while recording continues', async () => {
   const { services } = await renderApp();

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getSession, startRecordingRuntime } from '../helpers/recordingHelpers';
 import fixtures from '../fixtures/watchMessages.json';
+import { getSession, startRecordingRuntime } from '../helpers/recordingHelpers';
 import { flushUpdates, renderApp } from '../helpers/renderApp';
 
 it('acceptance 11: Save Clip on the watch adds a clip and reports success to the watch', async () => {

@@ -1,9 +1,10 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { REPOSITORY_ROOT } from './helpers/runExpo';
 import createConfig from '../../app.config';
 import packageJson from '../../package.json';
+
+import { REPOSITORY_ROOT } from './helpers/runExpo';
 
 function setEnvironment(variables: Record<string, string>): void {
   jest.replaceProperty(process, 'env', { NODE_ENV: 'test', ...variables });

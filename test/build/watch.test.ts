@@ -1,6 +1,7 @@
-import { prebuildProject, type PrebuiltProject } from './helpers/prebuildProject';
 import createConfig from '../../app.config';
 import fixtures from '../fixtures/watchMessages.json';
+
+import { prebuildProject, type PrebuiltProject } from './helpers/prebuildProject';
 
 const WEAR_SOURCE_DIRECTORY = 'targets/wear/app/src/main/java/app/aftertake/wear';
 const PHONE_MODULE_DIRECTORY = 'modules/wear-link/android/src/main';

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openScenario, test } from './helpers/fixtures';
 import { SAMPLE_CLIP_IDS } from '../../dev/samples/sampleClipData';
+
+import { expect, openScenario, test } from './helpers/fixtures';
 
 const BRIDGE_PATH = `/clip/${SAMPLE_CLIP_IDS.bridge}`;
 

@@ -1,6 +1,7 @@
+import { SAMPLE_CLIP_IDS } from '../../dev/samples/sampleClipData';
+
 import { captureScreen } from './helpers/captureScreen';
 import { expect, openScenario, test } from './helpers/fixtures';
-import { SAMPLE_CLIP_IDS } from '../../dev/samples/sampleClipData';
 
 const BRIDGE_PATH = `/clip/${SAMPLE_CLIP_IDS.bridge}`;
 

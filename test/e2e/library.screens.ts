@@ -1,7 +1,8 @@
+import { createFakeAudio, createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
+
 import { captureScreen } from './helpers/captureScreen';
 import { expect, openScenario, test } from './helpers/fixtures';
 import { chooseFiles, getClipRow, swipeLeft } from './helpers/libraryActions';
-import { createFakeAudio, createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
 
 const IMPORT_FILES = {
   'Lesson 12 – scales.wav': createFakeAudio({ durationMs: 95_000 }),

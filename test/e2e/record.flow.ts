@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 
+import { encodeWav } from '../../dev/fakes/media/wav';
+
 import { createLaunchOptions } from './helpers/createLaunchOptions';
 import { expect, openScenario, test } from './helpers/fixtures';
-import { encodeWav } from '../../dev/fakes/media/wav';
 
 // The microphone plays a rising sweep, so a frequency identifies the time of its recording.
 const SWEEP_PATH = resolve('build/microphone-sweep.wav');

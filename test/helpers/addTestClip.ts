@@ -1,8 +1,9 @@
-import type { TestRuntime } from './startTestRuntime';
 import { createFakeAudio, createFakeVideo } from '../../dev/fakes/media/fakeMediaFiles';
 import type { Clip, ClipType, NewClip } from '../../src/clips/Clip';
 import { PEAK_INTERVAL_MS } from '../../src/media/peaks';
 import { getClipPath } from '../../src/storage/paths';
+
+import type { TestRuntime } from './startTestRuntime';
 
 export type TestClipOptions = Partial<NewClip> & {
   /** Tags to assign. Each is created unless it exists. */

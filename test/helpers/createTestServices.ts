@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createDevCameraServices } from '../../dev/fakes/camera/createDevCameraServices';
+import { createDevCommandServices } from '../../dev/fakes/commands/createDevCommandServices';
 import { createFakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 import { createFakeAudioSession } from '../../dev/fakes/FakeAudioSession';
 import { createFakeBilling, type StoreAccount } from '../../dev/fakes/FakeBilling';
@@ -15,8 +17,6 @@ import { createTestPlaybackServices } from '../fakes/playback/createTestPlayback
 import { createFakeMicrophone } from '../fakes/recording/createFakeMicrophone';
 import { openSqlJsConnection } from '../fakes/SqlJsConnection';
 import { createTestTranscriptionServices } from '../fakes/transcription/createTestTranscriptionServices';
-import { createDevCameraServices } from '../../dev/fakes/camera/createDevCameraServices';
-import { createDevCommandServices } from '../../dev/fakes/commands/createDevCommandServices';
 
 /** What survives a relaunch. */
 export type TestStorage = {

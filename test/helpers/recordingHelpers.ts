@@ -1,8 +1,9 @@
-import { getCountingSample } from '../fakes/recording/createFakeMicrophone';
 import { decodeWav } from '../../dev/fakes/media/wav';
 import type { Clip } from '../../src/clips/Clip';
 import type { SaveOutcome, SaveRequestResult, SaveResult } from '../../src/commands/CommandResults';
 import { BUFFER_DIRECTORY } from '../../src/storage/paths';
+import { getCountingSample } from '../fakes/recording/createFakeMicrophone';
+
 import { createTestServices } from './createTestServices';
 import { startTestRuntime, type TestRuntime } from './startTestRuntime';
 

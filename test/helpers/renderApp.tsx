@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '../../src/AppProviders';
+
 import { startTestRuntime, type TestRuntime, type TestRuntimeOptions } from './startTestRuntime';
 
 type RenderOptions = TestRuntimeOptions & { runtime?: TestRuntime; url?: string };

@@ -1,8 +1,9 @@
+import type { Settings } from '../../src/settings/Settings';
+
 import { addTestClip, type TestClipOptions } from './addTestClip';
 import { createTestServices, type TestServices } from './createTestServices';
 import { renderApp } from './renderApp';
 import { startTestRuntime } from './startTestRuntime';
-import type { Settings } from '../../src/settings/Settings';
 
 type Options = {
   clip?: TestClipOptions;

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import type { ClipType } from '../../src/clips/Clip';
+
 import { addTestClip, type TestClipOptions } from './addTestClip';
 import { renderApp } from './renderApp';
 import { startTestRuntime } from './startTestRuntime';
 import { layOutTimeline } from './timelineHelpers';
-import type { ClipType } from '../../src/clips/Clip';
 
 type Options = {
   type?: ClipType;

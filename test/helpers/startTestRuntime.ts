@@ -1,4 +1,5 @@
 import { startRuntime, type Runtime } from '../../src/startRuntime';
+
 import { createTestServices, type TestServices } from './createTestServices';
 
 export type TestRuntime = Omit<Runtime, 'services'> & { services: TestServices };

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { flushUpdates } from './renderApp';
 import { TIMELINE_INSET } from '../../src/components/timeline/viewport';
+
+import { flushUpdates } from './renderApp';
 import { pressButton } from './userActions';
 
 const TRACK_WIDTH = 600;

@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import type { Role } from 'react-native';
 
 import type { TestServices } from './createTestServices';
 import { flushUpdates } from './renderApp';
-import type { Role } from 'react-native';
 
 export async function pressElement(element: ReturnType<typeof screen.getByRole>): Promise<void> {
   await userEvent.press(element);

@@ -1,5 +1,6 @@
 import type { AudioEffects, RenderSource } from '../../src/media/RenderPlan';
 import { createFileSource, createRenderPlan } from '../helpers/createRenderPlan';
+
 import { createHostMedia, type HostMedia } from './helpers/createHostMedia';
 import {
   findLargestStep,

@@ -9,6 +9,7 @@ import { PEAK_INTERVAL_MS } from '../../src/media/peaks';
 import { createDatabase } from '../../src/storage/Database';
 import { migrateDatabase } from '../../src/storage/migrateDatabase';
 import { openSqlJsConnection } from '../fakes/SqlJsConnection';
+
 import { createHostMedia, type HostMedia } from './helpers/createHostMedia';
 
 type ExpectedFile = {

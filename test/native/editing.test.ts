@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 import { createMemoryFileStore } from '../../dev/fakes/MemoryFileStore';
 import { loadEntitlement } from '../../src/billing/loadEntitlement';
 import type { Clip } from '../../src/clips/Clip';
@@ -14,8 +15,8 @@ import { createDatabase } from '../../src/storage/Database';
 import { migrateDatabase } from '../../src/storage/migrateDatabase';
 import { createTestClipServices } from '../fakes/clips/createTestClipServices';
 import { openSqlJsConnection } from '../fakes/SqlJsConnection';
+
 import { createHostMedia } from './helpers/createHostMedia';
-import { createFakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
 
 const SAMPLE_RATE = 48_000;
 /** One AAC packet of padding, and one of rounding by the container. */

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 
 import { createFileSource, createRenderPlan } from '../helpers/createRenderPlan';
+
 import { createHostMedia, type HostMedia } from './helpers/createHostMedia';
 import { findPeak } from './helpers/measureSignal';
 

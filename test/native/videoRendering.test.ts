@@ -1,5 +1,6 @@
 import type { CameraSegment, RenderSource } from '../../src/media/RenderPlan';
 import { createFileSource, createRenderPlan } from '../helpers/createRenderPlan';
+
 import { createHostMedia, type HostMedia } from './helpers/createHostMedia';
 import { findPeak, sliceSamples } from './helpers/measureSignal';
 import { runFfmpeg, runProcess } from './helpers/runProcess';

@@ -1,4 +1,5 @@
 import type { MemoryFileStore } from '../MemoryFileStore';
+
 import { createFakeNetworkMonitor } from './FakeNetworkMonitor';
 import { SampleAssistant } from './SampleAssistant';
 

@@ -1,4 +1,5 @@
 import type { MemoryFileStore } from '../MemoryFileStore';
+
 import { createFakeCamera } from './FakeCamera';
 import { FakeCameraPreview } from './FakeCameraPreview';
 

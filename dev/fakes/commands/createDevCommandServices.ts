@@ -1,7 +1,8 @@
-import { createFakeRecordingIndicator } from './FakeRecordingIndicator';
-import { createFakeRemoteRequestSource } from './FakeRemoteRequestSource';
 import type { HandsFreePlatform } from '../../../src/commands/CommandServices';
 import type { MemoryFileStore } from '../MemoryFileStore';
+
+import { createFakeRecordingIndicator } from './FakeRecordingIndicator';
+import { createFakeRemoteRequestSource } from './FakeRemoteRequestSource';
 
 export function createDevCommandServices(_fileStore: MemoryFileStore) {
   return {

@@ -1,4 +1,5 @@
 import type { MemoryFileStore } from '../MemoryFileStore';
+
 import { createFakeMediaEngine, type FakeMediaEngine } from './createFakeMediaEngine';
 import type { DecodedFile } from './createFakeMediaStages';
 import type { PcmAudio } from './wav';

@@ -7,6 +7,7 @@ import type {
   StageRequest,
 } from '../../../src/media/MediaStages';
 import type { MemoryFileStore } from '../MemoryFileStore';
+
 import { createFakeMediaStages, type FileDecoder } from './createFakeMediaStages';
 
 type AnyStage = (request: unknown, options: StageOptions) => Promise<unknown>;

@@ -7,6 +7,7 @@ import {
 } from '../../../src/media/MediaStages';
 import { sumValues } from '../../../src/media/planDuration';
 import type { MemoryFileStore } from '../MemoryFileStore';
+
 import { createFakeThumbnail } from './createFakeThumbnail';
 import { createFakeVideo, readFakeVideoTrack, type FakeVideoTrack } from './fakeMediaFiles';
 import {

@@ -1,3 +1,5 @@
+import type { VideoSize } from '../../../src/media/MediaStages';
+
 import {
   decodeWav,
   encodeWav,
@@ -6,7 +8,6 @@ import {
   getDataView,
   type PcmAudio,
 } from './wav';
-import type { VideoSize } from '../../../src/media/MediaStages';
 
 export { decodeWav };
 

@@ -1,7 +1,8 @@
-import type { PcmAudio } from './wav';
 import type { PcmFormat } from '../../../src/media/MediaStages';
 import { encodePeak, PEAK_INTERVAL_MS } from '../../../src/media/peaks';
 import type { AudioEffects } from '../../../src/media/RenderPlan';
+
+import type { PcmAudio } from './wav';
 
 const MAXIMUM_SAMPLE = 32767;
 const NORMALIZED_PEAK = 29_000;

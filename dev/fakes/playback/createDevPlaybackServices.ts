@@ -4,6 +4,7 @@ import {
 } from '../../../src/adapters/playback/createExpoAudioPlayer';
 import type { PlaybackServices } from '../../../src/playback/PlaybackServices';
 import type { MemoryFileStore } from '../MemoryFileStore';
+
 import { FakeVideoView } from './FakeVideoView';
 
 /** The preview's video files contain only WAV audio, so the audio player plays both types. */

@@ -1,10 +1,11 @@
-import { generateSpeechSignal } from './generateSpeechSignal';
-import { openComputerMicrophone } from './openComputerMicrophone';
 import type {
   Microphone,
   MicrophoneInterruption,
   MicrophoneListener,
 } from '../../../src/recording/Microphone';
+
+import { generateSpeechSignal } from './generateSpeechSignal';
+import { openComputerMicrophone } from './openComputerMicrophone';
 
 export const BROWSER_SAMPLE_RATE = 48_000;
 const CHUNK_MS = 100;

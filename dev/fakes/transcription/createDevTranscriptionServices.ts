@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 
 import type { MemoryFileStore } from '../MemoryFileStore';
+
 import { SampleTranscriber } from './SampleTranscriber';
 
 export function createDevTranscriptionServices(_fileStore: MemoryFileStore) {

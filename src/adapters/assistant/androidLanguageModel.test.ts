@@ -1,5 +1,6 @@
-import { languageModel } from './languageModel.android';
 import { OnDeviceAssistantModule } from '../../../modules/on-device-assistant';
+
+import { languageModel } from './languageModel.android';
 
 jest.mock('../../../modules/on-device-assistant', () => ({
   OnDeviceAssistantModule: { generateText: jest.fn() },

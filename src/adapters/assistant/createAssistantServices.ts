@@ -2,10 +2,11 @@ import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
-import { languageModel } from './languageModel';
 import type { AssistantServices } from '../../assistant/AssistantServices';
 import { createCloudAssistant, parseAssistantEndpoint } from '../../assistant/createCloudAssistant';
 import { createDeviceAssistant } from '../../assistant/createDeviceAssistant';
+
+import { languageModel } from './languageModel';
 
 function isOnline({ isInternetReachable, isConnected }: NetworkState): boolean {
   return isInternetReachable ?? isConnected ?? false;

@@ -1,10 +1,11 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { createMicrophone } from './createMicrophone';
 import {
   AudioSessionModuleDouble,
   AudioStreamDouble,
 } from '../../../test/fakes/audio/audioDoubles';
+
+import { createMicrophone } from './createMicrophone';
 
 let mockStream: AudioStreamDouble;
 let mockSession: AudioSessionModuleDouble;

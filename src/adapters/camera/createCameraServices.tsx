@@ -2,12 +2,13 @@ import { CameraView } from 'expo-camera';
 import { Directory, Paths } from 'expo-file-system';
 import { useStore } from 'zustand';
 
-import { CameraController } from './CameraController';
 import {
   VIDEO_BIT_RATE,
   type CameraPreviewProps,
   type CameraServices,
 } from '../../recording/CameraServices';
+
+import { CameraController } from './CameraController';
 
 export function createCameraServices(): CameraServices {
   deleteAbandonedRecordings();

@@ -1,7 +1,8 @@
 import { EventEmitter } from 'node:events';
 
-import { createCommandServices } from './createCommandServices';
 import { flushPromises, startRecordingRuntime } from '../../../test/helpers/recordingHelpers';
+
+import { createCommandServices } from './createCommandServices';
 
 const mockNativeModule = Object.assign(new EventEmitter(), { sendReply: jest.fn() });
 

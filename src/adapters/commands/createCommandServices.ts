@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 
-import { createLockScreen } from './createLockScreen';
 import { RemoteCommandsModule } from '../../../modules/remote-commands';
 import type { CommandServices } from '../../commands/CommandServices';
 import type { RemoteRequestHandler } from '../../commands/remote/RemoteRequest';
 import type { FileStore } from '../../storage/FileStore';
+
+import { createLockScreen } from './createLockScreen';
 
 export function createCommandServices(_fileStore: FileStore): CommandServices {
   const { recordingIndicator, addButtonListener } = createLockScreen();

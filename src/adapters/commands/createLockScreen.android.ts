@@ -1,5 +1,6 @@
-import type { LockScreen } from './LockScreen';
 import { RemoteCommandsModule } from '../../../modules/remote-commands';
+
+import type { LockScreen } from './LockScreen';
 
 export function createLockScreen(): LockScreen {
   return {

@@ -2,7 +2,6 @@ import { Mutex } from 'async-mutex';
 import { addUserInteractionListener } from 'expo-widgets';
 import { Platform } from 'react-native';
 
-import type { LockScreen } from './LockScreen';
 import {
   INDICATOR_REFRESH_INTERVAL_MS,
   type IndicatorStatus,
@@ -10,6 +9,8 @@ import {
 import { i18next } from '../../i18n/i18n';
 import { BUFFER_CAPACITY_MS } from '../../recording/buffer/frames';
 import { recordingActivity } from '../../widgets/RecordingActivity';
+
+import type { LockScreen } from './LockScreen';
 
 const RECORD_SCREEN_URL = 'aftertake:///';
 

@@ -1,11 +1,12 @@
 import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
 
-import { createLockScreen } from './createLockScreen.ios';
 import { LiveActivityFactoryDouble } from '../../../test/fakes/commands/LiveActivityFactoryDouble';
 import { flushPromises } from '../../../test/helpers/recordingHelpers';
 import type { IndicatorStatus } from '../../commands/remote/RecordingIndicator';
 import { parseRemoteRequest } from '../../commands/remote/RemoteRequest';
+
+import { createLockScreen } from './createLockScreen.ios';
 
 let mockFactory: LiveActivityFactoryDouble;
 let mockWidgetEvents: EventEmitter;

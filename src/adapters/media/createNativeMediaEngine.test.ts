@@ -1,7 +1,8 @@
-import { createNativeMediaEngine } from './createNativeMediaEngine';
 import { createMemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 import type { JobOptions } from '../../../modules/media-engine';
 import { createRenderPlan } from '../../../test/helpers/createRenderPlan';
+
+import { createNativeMediaEngine } from './createNativeMediaEngine';
 
 type NativeCall = {
   request: { outputPath: string };

@@ -2,8 +2,9 @@ import { VideoView } from 'expo-video';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ExpoVideoPlayer } from './createExpoVideoPlayer';
 import type { VideoViewProps } from '../../playback/PlaybackServices';
+
+import type { ExpoVideoPlayer } from './createExpoVideoPlayer';
 
 export function ExpoVideoView({ player, isFullScreen, onFullScreenExit }: VideoViewProps) {
   const viewRef = useRef<VideoView>(null);

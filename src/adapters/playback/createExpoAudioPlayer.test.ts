@@ -1,8 +1,9 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
-import { createExpoAudioPlayer } from './createExpoAudioPlayer';
 import type { PlayerEvent } from '../../playback/PlaybackServices';
 import { createEmitter } from '../../utils/createEmitter';
+
+import { createExpoAudioPlayer } from './createExpoAudioPlayer';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }));
 

@@ -1,8 +1,9 @@
 import { createVideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { EventEmitter } from 'node:events';
 
-import { createExpoVideoPlayer } from './createExpoVideoPlayer';
 import type { PlayerEvent } from '../../playback/PlaybackServices';
+
+import { createExpoVideoPlayer } from './createExpoVideoPlayer';
 
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 

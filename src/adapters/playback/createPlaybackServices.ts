@@ -1,8 +1,9 @@
+import type { PlaybackServices } from '../../playback/PlaybackServices';
+import type { FileStore } from '../../storage/FileStore';
+
 import { configurePlaybackSession, createExpoAudioPlayer } from './createExpoAudioPlayer';
 import { createExpoVideoPlayer } from './createExpoVideoPlayer';
 import { ExpoVideoView } from './ExpoVideoView';
-import type { PlaybackServices } from '../../playback/PlaybackServices';
-import type { FileStore } from '../../storage/FileStore';
 
 export function createPlaybackServices(fileStore: FileStore): PlaybackServices {
   return {

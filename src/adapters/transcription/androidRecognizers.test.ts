@@ -1,6 +1,7 @@
-import { createRecognizers } from './createRecognizers.android';
 import { createMemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 import { FakeSpeechRecognitionModule } from '../../../test/fakes/transcription/FakeSpeechRecognitionModule';
+
+import { createRecognizers } from './createRecognizers.android';
 
 let mockModule: FakeSpeechRecognitionModule;
 jest.mock('expo-speech-recognition', () => ({

@@ -1,10 +1,11 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
-import { runRecognitionSession } from './runRecognitionSession';
 import type { FileStore } from '../../storage/FileStore';
 import { SpeechRecognizerError, type SpeechRecognizer } from '../../transcription/SpeechRecognizer';
 import type { SupportedLocales } from '../../transcription/Transcriber';
 import { rejectOnAbort, waitForDelay } from '../../utils/abortSignal';
+
+import { runRecognitionSession } from './runRecognitionSession';
 
 const DOWNLOAD_POLL_INTERVAL_MS = 3_000;
 const DOWNLOAD_TIMEOUT_MS = 300_000;

@@ -1,10 +1,11 @@
 import { AppleTranscription } from '@react-native-ai/apple';
 
-import { runRecognitionSession } from './runRecognitionSession';
 import { SpeechLocalesModule } from '../../../modules/speech-locales';
 import type { FileStore } from '../../storage/FileStore';
 import { SpeechRecognizerError, type SpeechRecognizer } from '../../transcription/SpeechRecognizer';
 import { rejectOnAbort } from '../../utils/abortSignal';
+
+import { runRecognitionSession } from './runRecognitionSession';
 
 /** The library rejects with one code for every failure, so only its messages tell them apart. */
 const UNSUPPORTED_MESSAGE = /Locale not supported|Assets not supported|Not available on this/;

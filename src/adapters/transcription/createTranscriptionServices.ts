@@ -1,10 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import { createRecognizers } from './createRecognizers';
 import type { MediaEngine } from '../../media/MediaEngine';
 import type { FileStore } from '../../storage/FileStore';
 import { createTranscriber } from '../../transcription/createTranscriber';
 import type { TranscriptionServices } from '../../transcription/TranscriptionServices';
+
+import { createRecognizers } from './createRecognizers';
 
 export function createTranscriptionServices(
   fileStore: FileStore,

@@ -1,7 +1,8 @@
 import { AppleTranscription } from '@react-native-ai/apple';
 
-import { createRecognizers } from './createRecognizers.ios';
 import { createMemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
+
+import { createRecognizers } from './createRecognizers.ios';
 
 // Results and rejections follow AppleTranscriptionImpl.swift and AppleTranscription.mm.
 

@@ -1,14 +1,15 @@
 import {
-  END_EVENT_TIMEOUT_MS,
-  runRecognitionSession,
-  SESSION_TIMEOUT_MS,
-} from './runRecognitionSession';
-import {
   createErrorEvent,
   createResultEvent,
   FakeSpeechRecognitionModule,
   type NativeEvent,
 } from '../../../test/fakes/transcription/FakeSpeechRecognitionModule';
+
+import {
+  END_EVENT_TIMEOUT_MS,
+  runRecognitionSession,
+  SESSION_TIMEOUT_MS,
+} from './runRecognitionSession';
 
 // The event sequences follow ExpoSpeechService.kt and ExpoSpeechRecognitionModule.swift.
 

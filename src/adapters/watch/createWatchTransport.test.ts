@@ -1,9 +1,10 @@
 import { watchEvents } from 'react-native-watch-connectivity';
 
-import { createWatchTransport as createAndroidTransport } from './createWatchTransport.android';
-import { createWatchTransport as createIosTransport } from './createWatchTransport.ios';
 import { wearLinkModule } from '../../../modules/wear-link';
 import fixtures from '../../../test/fixtures/watchMessages.json';
+
+import { createWatchTransport as createAndroidTransport } from './createWatchTransport.android';
+import { createWatchTransport as createIosTransport } from './createWatchTransport.ios';
 
 jest.mock('react-native-watch-connectivity', () => ({ watchEvents: { addListener: jest.fn() } }));
 jest.mock('../../../modules/wear-link', () => ({

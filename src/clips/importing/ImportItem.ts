@@ -1,4 +1,5 @@
 import type { Clip } from '../Clip';
+
 import type { ImportFailure } from './importFile';
 
 export type ImportState =

@@ -1,7 +1,7 @@
 import { createFakeAudio, createFakeVideo } from '../../../dev/fakes/media/fakeMediaFiles';
+import { flushPromises } from '../../../test/helpers/recordingHelpers';
 import { startTestRuntime, type TestRuntime } from '../../../test/helpers/startTestRuntime';
 import type { PickedFile } from '../ClipServices';
-import { flushPromises } from '../../../test/helpers/recordingHelpers';
 
 const AUDIO = createFakeAudio({ durationMs: 2020 });
 

@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 import type { ClipDependencies } from '../ClipDependencies';
 import type { PickedFile } from '../ClipServices';
 import type { ClipFileAdder } from '../createClipFileAdder';
+
 import { getImportFailure, importFile } from './importFile';
 import { isImportPending, type ImportItem, type ImportState } from './ImportItem';
 

@@ -9,14 +9,15 @@ import { PEAK_INTERVAL_MS } from '../../media/peaks';
 import type { FileStore } from '../../storage/FileStore';
 import { assertFreeSpace } from '../../storage/freeSpace';
 import { getTemporaryPath } from '../../storage/paths';
+import { tryDeletePath } from '../../storage/tryDeletePath';
+import { rejectOnAbort } from '../../utils/abortSignal';
 import type { Clip } from '../Clip';
 import type { ClipDependencies } from '../ClipDependencies';
 import type { PickedFile } from '../ClipServices';
 import type { ClipFileAdder } from '../createClipFileAdder';
 import { removeExtension } from '../fileNames';
+
 import { detectExtension, FILE_HEADER_BYTE_COUNT } from './detectExtension';
-import { tryDeletePath } from '../../storage/tryDeletePath';
-import { rejectOnAbort } from '../../utils/abortSignal';
 
 export const MAXIMUM_IMPORT_HOURS = 6;
 

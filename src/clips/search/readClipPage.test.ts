@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
-import { CLIP_PAGE_SIZE, type ClipFilter } from './readClipPage';
 import { addTestClip } from '../../../test/helpers/addTestClip';
 import { createSegments } from '../../../test/helpers/createSegments';
 import { startTestRuntime, type TestRuntime } from '../../../test/helpers/startTestRuntime';
+
+import { CLIP_PAGE_SIZE, type ClipFilter } from './readClipPage';
 
 let runtime: TestRuntime;
 

@@ -2,6 +2,7 @@ import type { SqlReader, SqlValue } from '../../storage/Database';
 import type { Clip, ClipType } from '../Clip';
 import { CLIP_COLUMNS_SQL, JSON_LIST_SQL, parseClipRow, type ClipRow } from '../clipRows';
 import { readTags } from '../TagRepository';
+
 import { normalizeQuery, normalizeSearchText } from './normalizeSearchText';
 import { readSpokenMatches, type SpokenMatch } from './readSpokenMatches';
 import { joinConditions, type SqlFragment } from './SqlFragment';

@@ -1,7 +1,8 @@
-import { getMediaFileType } from './getFileType';
 import { addTestClip } from '../../../test/helpers/addTestClip';
 import { startTestRuntime, type TestRuntime } from '../../../test/helpers/startTestRuntime';
 import { InsufficientStorageError } from '../../storage/freeSpace';
+
+import { getMediaFileType } from './getFileType';
 
 let runtime: TestRuntime;
 

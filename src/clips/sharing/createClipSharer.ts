@@ -1,13 +1,14 @@
 import { MediaError } from '../../media/MediaEngine';
+import { assertTemporarySpace } from '../../storage/freeSpace';
 import { getTemporaryPath } from '../../storage/paths';
+import { tryDeletePath } from '../../storage/tryDeletePath';
 import type { Clip } from '../Clip';
 import type { ClipDependencies } from '../ClipDependencies';
+import type { FileType } from '../ClipServices';
 import { getExtension } from '../fileNames';
+
 import { createSafeFileName } from './createSafeFileName';
 import { getFileType, getMediaFileType } from './getFileType';
-import { assertTemporarySpace } from '../../storage/freeSpace';
-import { tryDeletePath } from '../../storage/tryDeletePath';
-import type { FileType } from '../ClipServices';
 
 const SHARE_DIRECTORY = getTemporaryPath('share');
 /** The receiving app can read a shared copy after the sheet has closed. */

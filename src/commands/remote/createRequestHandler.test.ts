@@ -1,5 +1,3 @@
-import { MAXIMUM_REQUEST_AGE_MS } from './createRequestFilter';
-import type { RemoteCommand, RemoteTrigger } from './RemoteRequest';
 import {
   flushPromises,
   getSession,
@@ -8,6 +6,9 @@ import {
   startRecordingRuntime,
 } from '../../../test/helpers/recordingHelpers';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
+
+import { MAXIMUM_REQUEST_AGE_MS } from './createRequestFilter';
+import type { RemoteCommand, RemoteTrigger } from './RemoteRequest';
 
 const TRIGGERS: RemoteTrigger[] = ['voice', 'shortcut', 'lockScreen', 'watch'];
 

@@ -1,3 +1,9 @@
+import type { Recording } from '../../recording/startRecording';
+import type { AppLifecycle } from '../../utils/AppLifecycle';
+import { waitUntil } from '../../utils/waitUntil';
+import type { StartResult } from '../CommandResults';
+import type { Commands } from '../createCommands';
+
 import { createRequestFilter, isRequestStale } from './createRequestFilter';
 import { describeResult } from './describeResult';
 import {
@@ -7,11 +13,6 @@ import {
   type RemoteResult,
   type RemoteTrigger,
 } from './RemoteRequest';
-import type { Recording } from '../../recording/startRecording';
-import type { AppLifecycle } from '../../utils/AppLifecycle';
-import type { StartResult } from '../CommandResults';
-import type { Commands } from '../createCommands';
-import { waitUntil } from '../../utils/waitUntil';
 
 export type RequestHandlerDependencies = {
   services: { appLifecycle: AppLifecycle };

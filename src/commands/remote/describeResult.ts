@@ -1,6 +1,7 @@
-import type { RemoteReply, RemoteResult } from './RemoteRequest';
 import { formatSpokenDuration } from '../../i18n/formatDuration';
 import { i18next } from '../../i18n/i18n';
+
+import type { RemoteReply, RemoteResult } from './RemoteRequest';
 
 const SUCCESS_STATUSES: RemoteResult['status'][] = [
   'started',

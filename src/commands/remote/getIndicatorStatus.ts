@@ -1,9 +1,10 @@
-import type { IndicatorStatus } from './RecordingIndicator';
-import type { RemoteCommand } from './RemoteRequest';
 import { formatShortClipLength, formatTimer } from '../../i18n/formatDuration';
 import { i18next } from '../../i18n/i18n';
 import { BUFFER_CAPACITY_MS } from '../../recording/buffer/frames';
 import type { RecorderSession } from '../../recording/RecorderSession';
+
+import type { IndicatorStatus } from './RecordingIndicator';
+import type { RemoteCommand } from './RemoteRequest';
 
 /** Android shows at most three buttons. */
 const BUTTON_COMMANDS: Record<RecorderSession['state'], RemoteCommand[]> = {

@@ -1,11 +1,12 @@
-import { describeResult } from './describeResult';
-import { getIndicatorStatus } from './getIndicatorStatus';
-import { INDICATOR_REFRESH_INTERVAL_MS, type RecordingIndicator } from './RecordingIndicator';
-import type { RemoteResult } from './RemoteRequest';
 import { formatTimeOfDay } from '../../i18n/formatDate';
 import { formatDuration } from '../../i18n/formatDuration';
 import { i18next } from '../../i18n/i18n';
 import type { Recording } from '../../recording/startRecording';
+
+import { describeResult } from './describeResult';
+import { getIndicatorStatus } from './getIndicatorStatus';
+import { INDICATOR_REFRESH_INTERVAL_MS, type RecordingIndicator } from './RecordingIndicator';
+import type { RemoteResult } from './RemoteRequest';
 
 export type IndicatorDependencies = {
   services: { recordingIndicator: RecordingIndicator };

@@ -1,9 +1,10 @@
+import { createEmitter } from '../../utils/createEmitter';
+import type { CommandServices } from '../CommandServices';
+
 import { createRequestHandler, type RequestHandlerDependencies } from './createRequestHandler';
 import { describeResult } from './describeResult';
 import type { RemoteReply, RemoteRequest, RemoteResult } from './RemoteRequest';
 import { startIndicator, type IndicatorDependencies } from './startIndicator';
-import { createEmitter } from '../../utils/createEmitter';
-import type { CommandServices } from '../CommandServices';
 
 type Dependencies = RequestHandlerDependencies &
   IndicatorDependencies & { services: CommandServices };

@@ -1,5 +1,6 @@
-import type { WatchCommand, WatchRequest, WatchResult } from './watchMessages';
 import type { RemoteCommand, RemoteReply, RemoteRequestHandler } from '../remote/RemoteRequest';
+
+import type { WatchCommand, WatchRequest, WatchResult } from './watchMessages';
 
 /** The phone's end of the link. Each function resolves with null for a stale or duplicate request. */
 export type WatchLink = Record<

@@ -1,3 +1,7 @@
+import { i18next } from '../../i18n/i18n';
+import type { Recording } from '../../recording/startRecording';
+import type { RemoteControl } from '../remote/startRemoteControl';
+
 import { createWatchLink } from './WatchLink';
 import {
   decodeWatchRequest,
@@ -6,9 +10,6 @@ import {
   type WatchResult,
 } from './watchMessages';
 import type { WatchTransport } from './WatchTransport';
-import { i18next } from '../../i18n/i18n';
-import type { Recording } from '../../recording/startRecording';
-import type { RemoteControl } from '../remote/startRemoteControl';
 
 type Dependencies = {
   services: { watchTransport: WatchTransport };

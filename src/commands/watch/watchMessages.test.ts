@@ -1,5 +1,6 @@
-import { decodeWatchRequest, encodeWatchReply, type WatchReplyFields } from './watchMessages';
 import fixtures from '../../../test/fixtures/watchMessages.json';
+
+import { decodeWatchRequest, encodeWatchReply, type WatchReplyFields } from './watchMessages';
 
 it.each(fixtures.requests)('decodes a $command request', (fields) => {
   expect(decodeWatchRequest(fields)).toEqual(fields);

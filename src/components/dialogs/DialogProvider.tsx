@@ -1,8 +1,9 @@
 import { createContext, useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { DialogOverlay } from './DialogOverlay';
 import { useAndroidBack } from '../useAndroidBack';
+
+import { DialogOverlay } from './DialogOverlay';
 
 export type RenderDialog<Result> = (closeDialog: (result: Result | null) => void) => ReactNode;
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
 import { TextField } from '../TextField';
+
 import { Dialog } from './Dialog';
 
 export type TextPromptOptions = {

@@ -2,6 +2,7 @@ import { use, useMemo } from 'react';
 
 import { i18next } from '../../i18n/i18n';
 import type { ButtonVariant } from '../Button';
+
 import { ActionMenu, type ActionMenuOptions } from './ActionMenu';
 import { Dialog } from './Dialog';
 import { DialogContext, type RenderDialog, type ShowDialog } from './DialogProvider';

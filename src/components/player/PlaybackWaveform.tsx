@@ -4,9 +4,6 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
-import { computeSeekBars } from './computeSeekBars';
-import { LoopRangeOverlay } from './LoopRangeOverlay';
-import { useScrubGesture } from './useScrubGesture';
 import { formatSpokenDuration } from '../../i18n/formatDuration';
 import type { PlaybackSource } from '../../playback/PlaybackState';
 import { usePlaybackPositionMs, useSourceState } from '../../playback/usePlayback';
@@ -19,6 +16,10 @@ import { getBarCount } from '../waveform/createBarPath';
 import { MarkerFlags } from '../waveform/MarkerFlags';
 import { Playhead } from '../waveform/Playhead';
 import { WaveformBars } from '../waveform/WaveformBars';
+
+import { computeSeekBars } from './computeSeekBars';
+import { LoopRangeOverlay } from './LoopRangeOverlay';
+import { useScrubGesture } from './useScrubGesture';
 
 const NO_PEAKS = new Uint8Array();
 

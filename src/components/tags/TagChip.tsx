@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { TagColor } from '../../clips/Clip';
 import { createStylesHook } from '../../theme/useColors';
 import { AppText } from '../AppText';
+
 import { TagDot } from './TagDot';
 
 type Props = { color: TagColor; children: ReactNode };

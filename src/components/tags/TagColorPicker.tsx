@@ -6,6 +6,7 @@ import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
+
 import { TagDot } from './TagDot';
 
 type Props = { selectedColor: TagColor; onSelect: (color: TagColor) => void };

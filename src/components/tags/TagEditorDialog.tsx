@@ -11,8 +11,9 @@ import { findLeastUsedColor } from '../../clips/TagRepository';
 import { Button } from '../Button';
 import { Dialog } from '../dialogs/Dialog';
 import { TextField } from '../TextField';
-import { TagColorPicker } from './TagColorPicker';
 import { reportWriteFailure } from '../toast/showToast';
+
+import { TagColorPicker } from './TagColorPicker';
 
 type Props = {
   /** Omitted for a new tag. */

@@ -12,6 +12,7 @@ import { IconButton } from '../IconButton';
 import { ICONS } from '../icons';
 import { reportWriteFailure } from '../toast/showToast';
 import { Touchable } from '../Touchable';
+
 import { TagDot } from './TagDot';
 import { useTagDialogs } from './useTagDialogs';
 

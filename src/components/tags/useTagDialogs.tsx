@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { TagEditorDialog } from './TagEditorDialog';
 import type { Tag } from '../../clips/Clip';
 import { useTags } from '../../clips/clipQueries';
 import { useRuntime } from '../../RuntimeContext';
 import { useDialogs } from '../dialogs/useDialogs';
 import { reportWriteFailure } from '../toast/showToast';
+
+import { TagEditorDialog } from './TagEditorDialog';
 
 /** The dialogs that create one tag, and that rename, recolor or delete one. */
 export function useTagDialogs() {

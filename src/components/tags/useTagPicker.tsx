@@ -1,5 +1,6 @@
-import { TagPickerDialog } from './TagPickerDialog';
 import { useDialogs } from '../dialogs/useDialogs';
+
+import { TagPickerDialog } from './TagPickerDialog';
 
 /** Returns a function that opens the dialog that assigns, creates and edits the tags of `clipIds`. */
 export function useTagPicker(): (clipIds: readonly string[]) => void {

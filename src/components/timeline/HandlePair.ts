@@ -1,7 +1,8 @@
-import { convertTimeToX, type Viewport } from './viewport';
 import type { PreviewPlayer } from '../../editing/preview/PreviewPlayer';
 import type { TimeRange } from '../../media/RenderPlan';
 import { clampNumber } from '../../utils/clampNumber';
+
+import { convertTimeToX, type Viewport } from './viewport';
 
 export type RangeEdge = keyof TimeRange;
 

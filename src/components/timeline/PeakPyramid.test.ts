@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { createPeakPyramid, readBarPeaks } from './PeakPyramid';
 import { PROPERTY_OPTIONS } from '../../../test/fixtures/editArbitraries';
 import { PEAK_INTERVAL_MS } from '../../media/peaks';
+
+import { createPeakPyramid, readBarPeaks } from './PeakPyramid';
 
 const PEAK_COUNT = 5000;
 

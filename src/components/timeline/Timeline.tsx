@@ -5,12 +5,15 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import type { PreviewPlayer } from '../../editing/preview/PreviewPlayer';
 import type { TimeRange } from '../../media/RenderPlan';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
 import { clampNumber } from '../../utils/clampNumber';
 import { getAdjustableProps } from '../getAdjustableProps';
 import { useLayoutSize } from '../useLayoutSize';
+import { Playhead } from '../waveform/Playhead';
+
 import { RANGE_EDGES, TIME_STEP_MS, type HandlePair } from './HandlePair';
 import { createPeakPyramid } from './PeakPyramid';
 import { TimelineDrawing, type TimelineOverlays } from './TimelineDrawing';
@@ -21,8 +24,6 @@ import { useAutoScroll } from './useAutoScroll';
 import { useTimelineGestures } from './useTimelineGestures';
 import { useViewport } from './useViewport';
 import { convertTimeToClampedX, getAdjustmentStepMs, type Viewport } from './viewport';
-import type { PreviewPlayer } from '../../editing/preview/PreviewPlayer';
-import { Playhead } from '../waveform/Playhead';
 
 type Props = {
   /** Supplies the playhead, and receives taps and scrubs. */

@@ -6,6 +6,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
+import type { TimeRange } from '../../media/RenderPlan';
+import { useColors } from '../../theme/useColors';
+import { BAR_WIDTH } from '../waveform/createBarPath';
+
 import type { HandlePair } from './HandlePair';
 import type { PeakPyramid } from './PeakPyramid';
 import {
@@ -16,9 +20,6 @@ import {
   type WaveformLayout,
 } from './timelinePaths';
 import type { Viewport } from './viewport';
-import type { TimeRange } from '../../media/RenderPlan';
-import { useColors } from '../../theme/useColors';
-import { BAR_WIDTH } from '../waveform/createBarPath';
 
 export type TimelineOverlays = {
   markersMs: readonly number[];

@@ -5,6 +5,7 @@ import type { TimeRange } from '../../media/RenderPlan';
 import { FLOATING_SHADOW } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
 import { getAdjustableProps } from '../getAdjustableProps';
+
 import { HANDLE_WIDTH, snapTime, type HandlePair, type RangeEdge } from './HandlePair';
 import { convertTimeToClampedX, getAdjustmentStepMs, type Viewport } from './viewport';
 

@@ -16,12 +16,13 @@ import { getAdjustableProps } from '../getAdjustableProps';
 import { IconButton } from '../IconButton';
 import type { IconSymbol } from '../icons';
 import { useLayoutSize } from '../useLayoutSize';
+import { BAR_WIDTH } from '../waveform/createBarPath';
+
 import type { PeakPyramid } from './PeakPyramid';
 import { createWaveformPaths } from './timelinePaths';
 import { useMirroredValue } from './useMirroredValue';
 import type { ViewportControl } from './useViewport';
 import { isTimeVisible, MINIMUM_VISIBLE_MS, TIMELINE_INSET } from './viewport';
-import { BAR_WIDTH } from '../waveform/createBarPath';
 
 type Props = {
   pyramid: PeakPyramid;

@@ -7,6 +7,7 @@ import Animated, {
 
 import { formatPosition } from '../../i18n/formatDuration';
 import { AppText } from '../AppText';
+
 import { listRulerTicks, RULER_LABEL_WIDTH } from './rulerTicks';
 import { useMirroredValue } from './useMirroredValue';
 import { convertTimeToX, type Viewport } from './viewport';

@@ -1,8 +1,9 @@
+import { PEAK_INTERVAL_MS } from '../../media/peaks';
+import { BAR_PITCH } from '../waveform/createBarPath';
+
 import { createPeakPyramid } from './PeakPyramid';
 import { createFadePath, createStampPath, createWaveformPaths } from './timelinePaths';
 import { TIMELINE_INSET } from './viewport';
-import { PEAK_INTERVAL_MS } from '../../media/peaks';
-import { BAR_PITCH } from '../waveform/createBarPath';
 
 /** 100 bars fit between the insets. */
 const WIDTH = 100 * BAR_PITCH + 2 * TIMELINE_INSET;

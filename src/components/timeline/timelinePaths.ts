@@ -1,3 +1,7 @@
+import type { TimeRange } from '../../media/RenderPlan';
+import { clampNumber } from '../../utils/clampNumber';
+import { BAR_PITCH, createBarPath } from '../waveform/createBarPath';
+
 import { readBarPeaks, type PeakPyramid } from './PeakPyramid';
 import {
   convertTimeToClampedX,
@@ -7,9 +11,6 @@ import {
   isTimeVisible,
   type Viewport,
 } from './viewport';
-import type { TimeRange } from '../../media/RenderPlan';
-import { clampNumber } from '../../utils/clampNumber';
-import { BAR_PITCH, createBarPath } from '../waveform/createBarPath';
 
 export type WaveformLayout = {
   durationMs: number;

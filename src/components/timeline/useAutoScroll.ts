@@ -1,9 +1,10 @@
 import { useAnimatedReaction, type DerivedValue } from 'react-native-reanimated';
 
+import type { TimeRange } from '../../media/RenderPlan';
+
 import { MAXIMUM_PLAYBACK_STEP_MS } from './usePlayheadPosition';
 import type { ViewportControl } from './useViewport';
 import { isTimeVisible } from './viewport';
-import type { TimeRange } from '../../media/RenderPlan';
 
 type Targets = {
   playheadMs: DerivedValue<number>;

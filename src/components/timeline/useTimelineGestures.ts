@@ -6,6 +6,7 @@ import type { PreviewPlayer } from '../../editing/preview/PreviewPlayer';
 import { clampNumber } from '../../utils/clampNumber';
 import { playHaptic } from '../playHaptic';
 import { useDragDraft } from '../useDragDraft';
+
 import { findDragTarget, snapTime, type DragTarget, type HandlePair } from './HandlePair';
 import { usePlayheadPosition } from './usePlayheadPosition';
 import type { ViewportControl } from './useViewport';

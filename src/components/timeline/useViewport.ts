@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useDerivedValue, useSharedValue, withDecay } from 'react-native-reanimated';
 
-import { clampViewport, getMsPerPoint, zoomViewport } from './viewport';
 import type { TimeRange } from '../../media/RenderPlan';
+
+import { clampViewport, getMsPerPoint, zoomViewport } from './viewport';
 
 export type ViewportControl = ReturnType<typeof useViewport>;
 

@@ -10,6 +10,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ICONS } from '../icons';
 import { Touchable } from '../Touchable';
+
 import type { ToastContent } from './showToast';
 
 const TONE_ICONS = {

@@ -2,6 +2,7 @@ import { Path } from 'react-native-svg';
 
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useColors';
+
 import { BAR_WIDTH, createBarPath, type BarLayout } from './createBarPath';
 
 type Props = BarLayout & { bars: ArrayLike<number>; color: ColorName };

@@ -1,15 +1,16 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { decodeWav } from '../../../dev/fakes/media/fakeMediaFiles';
+import { addTestClip } from '../../../test/helpers/addTestClip';
 import { startTestRuntime } from '../../../test/helpers/startTestRuntime';
 import { TEMPORARY_DIRECTORY } from '../../storage/paths';
 import { createAudioPlan } from '../createRenderPlan';
 import { createDefaultRecipe, type EditRecipe } from '../EditRecipe';
 import { exportCopy } from '../exportCopy';
 import { createTimeMap } from '../TimeMap';
+
 import { PreviewPlayer, type PreviewState } from './PreviewPlayer';
 import { PREVIEW_WINDOW_MS } from './previewWindows';
-import { addTestClip } from '../../../test/helpers/addTestClip';
 
 const LONG_CLIP_MS = 3 * PREVIEW_WINDOW_MS;
 

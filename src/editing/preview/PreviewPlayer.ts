@@ -8,6 +8,7 @@ import type { FileStore } from '../../storage/FileStore';
 import { getTemporaryPath } from '../../storage/paths';
 import { mapOutputToSourceMs, mapSourceToOutputMs, type TimeMap } from '../TimeMap';
 import { getRangeLengthMs } from '../timeRanges';
+
 import { getWindowCount, getWindowIndex, getWindowRange } from './previewWindows';
 
 export type PreviewDependencies = {

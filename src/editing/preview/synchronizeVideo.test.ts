@@ -1,8 +1,9 @@
-import type { PreviewState } from './PreviewPlayer';
-import { synchronizeVideo } from './synchronizeVideo';
 import { createMemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 import { createTestPlaybackServices } from '../../../test/fakes/playback/createTestPlaybackServices';
 import { PlaybackController } from '../../playback/PlaybackController';
+
+import type { PreviewState } from './PreviewPlayer';
+import { synchronizeVideo } from './synchronizeVideo';
 
 const SPANS = [
   { path: 'first.mp4', startMs: 0, endMs: 10_000 },

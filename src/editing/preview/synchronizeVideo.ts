@@ -2,6 +2,7 @@ import type { TimeRange } from '../../media/RenderPlan';
 import type { PlaybackController } from '../../playback/PlaybackController';
 import type { PlaybackSource } from '../../playback/PlaybackState';
 import { getRangeLengthMs } from '../timeRanges';
+
 import type { PreviewState } from './PreviewPlayer';
 
 /** A video file and its extent in source time. */

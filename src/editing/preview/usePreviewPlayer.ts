@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { PreviewPlayer, type PreviewContent } from './PreviewPlayer';
 import { useRuntime } from '../../RuntimeContext';
+
+import { PreviewPlayer, type PreviewContent } from './PreviewPlayer';
 
 /** A change of the identity of `content` discards what was rendered. Null disables the preview. */
 export function usePreviewPlayer(content: PreviewContent | null, initialPositionMs = 0) {

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { PreviewPlayer } from './PreviewPlayer';
-import { synchronizeVideo, unloadVideo, type VideoSpan } from './synchronizeVideo';
 import { PlaybackController } from '../../playback/PlaybackController';
 import type { MediaPlayer } from '../../playback/PlaybackServices';
 import { useRuntime } from '../../RuntimeContext';
+
+import type { PreviewPlayer } from './PreviewPlayer';
+import { synchronizeVideo, unloadVideo, type VideoSpan } from './synchronizeVideo';
 
 /** Returns a muted player that follows `preview`, or null where `spans` has no picture. */
 export function usePreviewVideo(

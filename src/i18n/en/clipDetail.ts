@@ -78,5 +78,4 @@ export const clipDetail = {
     message: 'It may have been deleted.',
     openLibrary: 'Open Library',
   },
-  loadFailed: { title: 'Couldn’t open this clip', message: 'Nothing is lost. Try again.' },
 } as const;

@@ -58,6 +58,7 @@ export const common = {
     newerVersionMessage:
       'Your library was last opened by a newer version. Update Aftertake to open it. Nothing has been deleted.',
   },
+  clipLoadFailed: { title: 'Couldn’t open this clip', message: 'Nothing is lost. Try again.' },
   writeFailed: {
     title: 'Couldn’t save that change',
     message: 'Check that your phone has free space, then try again.',

@@ -120,7 +120,6 @@ export const editor = {
     title: 'The recording is missing',
     message: 'This clip’s file is no longer on this phone, so it can’t be edited.',
   },
-  loadFailed: { title: 'Couldn’t open this clip', message: 'Try again in a moment.' },
   issues: {
     trimOutsideClip: 'The start and the end must be inside the clip.',
     trimReversed: 'The start must come before the end.',

@@ -1,6 +1,7 @@
+import { convertFramesToMs } from '../../media/frameConversion';
+
 import type { BufferMetadata } from './bufferRepository';
 import { type FrameRange } from './frames';
-import { convertFramesToMs } from '../../media/frameConversion';
 
 /** A fixed range of a buffer, with the metadata as it was at that moment. */
 export type BufferSnapshot = BufferMetadata & FrameRange;

@@ -1,5 +1,6 @@
-import { getFramesPerPeak, PEAKS_PER_SEGMENT, type FrameRange } from './frames';
 import { encodePeak } from '../../media/peaks';
+
+import { getFramesPerPeak, PEAKS_PER_SEGMENT, type FrameRange } from './frames';
 
 /** The waveform of a buffer, as one array of peaks per segment. */
 export class PeakHistory {

@@ -1,11 +1,12 @@
+import { convertMsToFrames } from '../../media/frameConversion';
+import type { Database } from '../../storage/Database';
+import type { AppendHandle, FileStore } from '../../storage/FileStore';
+
 import { deleteBufferMetadata, writeBufferMetadata, type BufferMetadata } from './bufferRepository';
 import type { BufferSnapshot } from './BufferSnapshot';
 import { BUFFER_CAPACITY_MS, BYTES_PER_FRAME, getFramesPerSegment } from './frames';
 import { PeakHistory } from './PeakHistory';
 import { getPcmPath, getPeaksPath, type SegmentStore } from './SegmentStore';
-import type { Database } from '../../storage/Database';
-import type { AppendHandle, FileStore } from '../../storage/FileStore';
-import { convertMsToFrames } from '../../media/frameConversion';
 
 export type BufferStorage = { database: Database; fileStore: FileStore; segments: SegmentStore };
 

@@ -1,8 +1,9 @@
-import { BYTES_PER_FRAME, hasOverlap, type BufferRange } from './frames';
 import type { PcmRange } from '../../media/RenderPlan';
 import type { FileStore } from '../../storage/FileStore';
 import { BUFFER_DIRECTORY } from '../../storage/paths';
 import { tryDeletePath } from '../../storage/tryDeletePath';
+
+import { BYTES_PER_FRAME, hasOverlap, type BufferRange } from './frames';
 
 export type SegmentFile = BufferRange & { kind: 'pcm' | 'video'; path: string };
 

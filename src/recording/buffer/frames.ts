@@ -1,5 +1,5 @@
-import { PEAK_INTERVAL_MS } from '../../media/peaks';
 import { convertMsToFrames } from '../../media/frameConversion';
+import { PEAK_INTERVAL_MS } from '../../media/peaks';
 
 export const BUFFER_CAPACITY_MS = 900_000;
 export const SEGMENT_MS = 10_000;

@@ -1,10 +1,11 @@
+import type { FileStore } from '../../storage/FileStore';
+
 import { readBufferMetadata } from './bufferRepository';
 import type { BufferSnapshot } from './BufferSnapshot';
 import { BYTES_PER_FRAME, getFramesPerSegment, PEAKS_PER_SEGMENT } from './frames';
 import type { PeakHistory } from './PeakHistory';
 import { RollingBuffer, type BufferStorage } from './RollingBuffer';
 import { getPeaksPath, type SegmentFile } from './SegmentStore';
-import type { FileStore } from '../../storage/FileStore';
 
 /** Returns the buffer of the previous launch, or null when it left no samples. */
 export async function restoreBuffer(storage: BufferStorage): Promise<RollingBuffer | null> {

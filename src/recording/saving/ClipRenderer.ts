@@ -2,6 +2,7 @@ import type { Clip, ClipType } from '../../clips/Clip';
 import type { ClipFileAdder } from '../../clips/createClipFileAdder';
 import { getThumbnailPath } from '../../clips/fileNames';
 import { formatDateTime } from '../../i18n/formatDate';
+import { convertFramesToMs } from '../../media/frameConversion';
 import { MediaError, type MediaEngine } from '../../media/MediaEngine';
 import { NO_EFFECTS, type AudioPlan, type RenderOutput } from '../../media/RenderPlan';
 import { assertFreeSpace } from '../../storage/freeSpace';
@@ -11,8 +12,8 @@ import { type BufferRange } from '../buffer/frames';
 import type { BufferStorage } from '../buffer/RollingBuffer';
 import type { SegmentStore } from '../buffer/SegmentStore';
 import { VIDEO_BIT_RATE } from '../CameraServices';
+
 import { createJobDeletion, type SaveJob } from './saveJobRepository';
-import { convertFramesToMs } from '../../media/frameConversion';
 
 const EXTENSIONS = { audio: 'm4a', video: 'mp4' };
 

@@ -1,21 +1,22 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
-import type { ClipRenderer } from './ClipRenderer';
 import type { Clip } from '../../clips/Clip';
+import { isStorageError } from '../../media/MediaEngine';
+import { isDiskFull, runRowDeletion } from '../../storage/freeSpace';
 import type { AudioSession } from '../AudioSession';
 import { getDurationMs } from '../buffer/BufferSnapshot';
 import type { BufferStorage } from '../buffer/RollingBuffer';
 import type { FailedSave, RecorderSession } from '../RecorderSession';
+import type { VideoCapture } from '../video/VideoCapture';
+
+import type { ClipRenderer } from './ClipRenderer';
 import {
   createJobDeletion,
   insertSaveJob,
   writeAttemptCount,
   type SaveJob,
 } from './saveJobRepository';
-import type { VideoCapture } from '../video/VideoCapture';
-import { isStorageError } from '../../media/MediaEngine';
-import { isDiskFull, runRowDeletion } from '../../storage/freeSpace';
 
 const MAXIMUM_ATTEMPT_COUNT = 2;
 

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { CAMERA_TIMEOUT_MS } from './VideoCapture';
 import {
   expectCountingSignal,
   flushPromises,
@@ -16,6 +15,8 @@ import {
   recordVideoSeconds,
   startVideoRuntime,
 } from '../../../test/helpers/videoHelpers';
+
+import { CAMERA_TIMEOUT_MS } from './VideoCapture';
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());

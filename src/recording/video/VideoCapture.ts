@@ -1,11 +1,12 @@
 import { createStore } from 'zustand';
 
+import { convertMsToFrames } from '../../media/frameConversion';
 import { SEGMENT_MS, type BufferRange } from '../buffer/frames';
 import type { BufferStorage, RollingBuffer } from '../buffer/RollingBuffer';
 import { getVideoPath } from '../buffer/SegmentStore';
 import type { Camera, CameraFacing } from '../CameraServices';
+
 import { withTimeout } from './withTimeout';
-import { convertMsToFrames } from '../../media/frameConversion';
 
 export const CAMERA_TIMEOUT_MS = 5000;
 /** A camera that is stopped right after its start loses the stop request or returns no file. */

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsAssistantVisible } from '../../assistant/useIsAssistantVisible';
+import type { Clip } from '../../clips/Clip';
+import { Banner } from '../../components/Banner';
+import { GlassButton } from '../../components/GlassButton';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useKeyboardHeight } from '../../components/useKeyboardHeight';
 import { useRuntime } from '../../RuntimeContext';
+import { SCREEN_PADDING } from '../../theme/tokens';
+
 import { AssistantTab } from './assistant/AssistantTab';
 import { ClipHeaderActions } from './ClipHeaderActions';
 import { ClipHeading } from './ClipHeading';
@@ -16,13 +24,6 @@ import { ClipPlayer } from './player/ClipPlayer';
 import { TranscriptTab } from './transcript/TranscriptTab';
 import { useClipActions } from './useClipActions';
 import { useUnloadOnClose } from './useUnloadOnClose';
-import { useIsAssistantVisible } from '../../assistant/useIsAssistantVisible';
-import type { Clip } from '../../clips/Clip';
-import { Banner } from '../../components/Banner';
-import { GlassButton } from '../../components/GlassButton';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { useKeyboardHeight } from '../../components/useKeyboardHeight';
-import { SCREEN_PADDING } from '../../theme/tokens';
 
 type Props = { clip: Clip; startMs: number | undefined; initialTab: ClipTab };
 

@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import { DETAIL_CLIP_ID, renderClipDetail } from '../../../test/helpers/renderClipDetail';
-import { getClipPath } from '../../storage/paths';
 import { pressButton, pressControl } from '../../../test/helpers/userActions';
+import { getClipPath } from '../../storage/paths';
 
 async function typeTitle(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Title'), text);

@@ -1,17 +1,19 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ClipDetail } from './ClipDetail';
-import { ClipSheet } from './ClipSheet';
-import { parseClipParameters } from './parseClipParameters';
 import { useClip } from '../../clips/clipQueries';
 import { Button } from '../../components/Button';
+import { ClipLoadFailure } from '../../components/ClipLoadFailure';
 import { EmptyState } from '../../components/EmptyState';
 import { ICONS } from '../../components/icons';
 import { LoadingState } from '../../components/LoadingState';
 
+import { ClipDetail } from './ClipDetail';
+import { ClipSheet } from './ClipSheet';
+import { parseClipParameters } from './parseClipParameters';
+
 export function ClipDetailScreen() {
-  const { t } = useTranslation(['clipDetail', 'common']);
+  const { t } = useTranslation('clipDetail');
   const { id, startMs, tab } = parseClipParameters(useLocalSearchParams());
   const { data: clip, isPending, isError, refetch } = useClip(id);
 
@@ -19,17 +21,7 @@ export function ClipDetailScreen() {
 
   function renderState() {
     if (isPending) return <LoadingState />;
-    if (isError) {
-      return (
-        <EmptyState
-          icon={ICONS.warning}
-          title={t('loadFailed.title')}
-          message={t('loadFailed.message')}
-        >
-          <Button label={t('common:retry')} onPress={() => void refetch()} />
-        </EmptyState>
-      );
-    }
+    if (isError) return <ClipLoadFailure onRetry={() => void refetch()} />;
     return (
       <EmptyState icon={ICONS.waveform} title={t('notFound.title')} message={t('notFound.message')}>
         <Button label={t('notFound.openLibrary')} onPress={() => router.dismissTo('/library')} />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import type { ClipAction } from './useClipActions';
 import type { Clip } from '../../clips/Clip';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { GlassButton } from '../../components/GlassButton';
@@ -9,6 +8,8 @@ import { ICONS } from '../../components/icons';
 import { reportWriteFailure } from '../../components/toast/showToast';
 import { useRuntime } from '../../RuntimeContext';
 import { useColors } from '../../theme/useColors';
+
+import type { ClipAction } from './useClipActions';
 
 type Props = { clip: Clip; actions: ClipAction[]; onRename: () => void };
 

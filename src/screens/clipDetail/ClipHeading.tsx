@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { UnsavedTextBanner } from './UnsavedTextBanner';
-import { useAutosavedText } from './useAutosavedText';
 import type { Clip } from '../../clips/Clip';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
@@ -18,6 +16,9 @@ import {
   TEXT_STYLES,
 } from '../../theme/tokens';
 import { createStylesHook, useColors } from '../../theme/useColors';
+
+import { UnsavedTextBanner } from './UnsavedTextBanner';
+import { useAutosavedText } from './useAutosavedText';
 
 type Props = {
   clip: Clip;

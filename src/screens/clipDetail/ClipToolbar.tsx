@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { ClipAction } from './useClipActions';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ICONS } from '../../components/icons';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook, useColors } from '../../theme/useColors';
+
+import type { ClipAction } from './useClipActions';
 
 type Props = { actions: ClipAction[] };
 

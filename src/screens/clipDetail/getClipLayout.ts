@@ -1,6 +1,7 @@
-import type { ClipTab } from './parseClipParameters';
 import type { ClipType } from '../../clips/Clip';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '../../theme/tokens';
+
+import type { ClipTab } from './parseClipParameters';
 
 /** Below this window height, in points at the default text size, the tabs need the toolbar's room. */
 const COMPACT_HEIGHT = 700;

@@ -2,16 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseClipSheet } from './ClipSheet';
-import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
-import { useClipDeletion } from '../library/useClipDeletion';
 import type { Clip } from '../../clips/Clip';
 import { ICONS, type IconSymbol } from '../../components/icons';
 import { showToast } from '../../components/toast/showToast';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { usePremiumGate } from '../../components/usePremiumGate';
 import { MediaError } from '../../media/MediaEngine';
 import { useRuntime } from '../../RuntimeContext';
 import { InsufficientStorageError } from '../../storage/freeSpace';
+import { useClipDeletion } from '../library/useClipDeletion';
+
+import { useCloseClipSheet } from './ClipSheet';
 
 export type ClipAction = {
   label: string;

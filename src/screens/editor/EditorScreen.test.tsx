@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import { expectCopyLength, renderEditor } from '../../../test/helpers/renderEditor';
 import { dragTimeline } from '../../../test/helpers/timelineHelpers';
-import { TEMPORARY_DIRECTORY } from '../../storage/paths';
 import { pressButton } from '../../../test/helpers/userActions';
+import { TEMPORARY_DIRECTORY } from '../../storage/paths';
 
 describe('opening', () => {
   test('without premium offers the paywall', async () => {

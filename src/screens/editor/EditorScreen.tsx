@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { EditorSheet } from './EditorSheet';
 import { useClip } from '../../clips/clipQueries';
 import { Button } from '../../components/Button';
+import { ClipLoadFailure } from '../../components/ClipLoadFailure';
 import { ClosableSheet } from '../../components/ClosableSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { ICONS } from '../../components/icons';
@@ -11,8 +11,10 @@ import { LoadingState } from '../../components/LoadingState';
 import { usePremiumGate } from '../../components/usePremiumGate';
 import { useRuntime } from '../../RuntimeContext';
 
+import { EditorSheet } from './EditorSheet';
+
 export function EditorScreen() {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { clips } = useRuntime();
   const { data: clip, isPending, isError, refetch } = useClip(id);
@@ -24,17 +26,7 @@ export function EditorScreen() {
 
   function renderState() {
     if (isPending) return <LoadingState />;
-    if (isError) {
-      return (
-        <EmptyState
-          icon={ICONS.warning}
-          title={t('loadFailed.title')}
-          message={t('loadFailed.message')}
-        >
-          <Button label={t('common:retry')} onPress={() => void refetch()} />
-        </EmptyState>
-      );
-    }
+    if (isError) return <ClipLoadFailure onRetry={() => void refetch()} />;
     if (clip && isLocked) {
       return (
         <EmptyState icon={ICONS.lock} title={t('locked.title')} message={t('locked.message')}>

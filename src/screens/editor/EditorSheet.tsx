@@ -3,6 +3,18 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import type { Clip } from '../../clips/Clip';
+import { Button } from '../../components/Button';
+import { GlassButton } from '../../components/GlassButton';
+import { Sheet } from '../../components/Sheet';
+import { showToast } from '../../components/toast/showToast';
+import { useCloseScreen } from '../../components/useCloseScreen';
+import { listAppliedTools, listAvailableTools, type EditTool } from '../../editing/editTools';
+import { usePreviewPlayer } from '../../editing/preview/usePreviewPlayer';
+import { useCopyExport } from '../../editing/useCopyExport';
+import { useEditSession } from '../../editing/useEditSession';
+import type { RecipeIssue } from '../../editing/validateRecipe';
+
 import { createEditorHandles } from './createEditorHandles';
 import { EditorTimeline } from './EditorTimeline';
 import { EditorTransport } from './EditorTransport';
@@ -12,17 +24,6 @@ import { IssueBanner } from './IssueBanner';
 import { ToolPanel } from './panels/ToolPanel';
 import { ToolStrip } from './ToolStrip';
 import { useDiscardGuard } from './useDiscardGuard';
-import type { Clip } from '../../clips/Clip';
-import { Button } from '../../components/Button';
-import { useCloseScreen } from '../../components/useCloseScreen';
-import { GlassButton } from '../../components/GlassButton';
-import { Sheet } from '../../components/Sheet';
-import { showToast } from '../../components/toast/showToast';
-import { listAppliedTools, listAvailableTools, type EditTool } from '../../editing/editTools';
-import { usePreviewPlayer } from '../../editing/preview/usePreviewPlayer';
-import { useCopyExport } from '../../editing/useCopyExport';
-import { useEditSession } from '../../editing/useEditSession';
-import type { RecipeIssue } from '../../editing/validateRecipe';
 
 export function EditorSheet({ clip }: { clip: Clip }) {
   const { t } = useTranslation(['editor', 'common']);

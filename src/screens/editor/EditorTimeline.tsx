@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 
-import { getFullVolumeRange, getInsetRange } from './createEditorHandles';
-import { describeTime } from './describeTime';
 import { linkPlayheadToHandles, type HandlePair } from '../../components/timeline/HandlePair';
 import { PreviewVideo } from '../../components/timeline/PreviewVideo';
 import { Timeline } from '../../components/timeline/Timeline';
@@ -10,6 +8,9 @@ import type { PreviewPlayer } from '../../editing/preview/PreviewPlayer';
 import { getClipRanges } from '../../editing/TimeMap';
 import { getTotalLengthMs } from '../../editing/timeRanges';
 import type { EditSession } from '../../editing/useEditSession';
+
+import { getFullVolumeRange, getInsetRange } from './createEditorHandles';
+import { describeTime } from './describeTime';
 
 type Props = {
   session: EditSession;

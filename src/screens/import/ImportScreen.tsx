@@ -5,9 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ImportRow } from './ImportRow';
-import { ImportSummary } from './ImportSummary';
-import { useImportPicker } from './useImportPicker';
 import { MAXIMUM_IMPORT_HOURS } from '../../clips/importing/importFile';
 import { countImportItems } from '../../clips/importing/ImportItem';
 import { Button } from '../../components/Button';
@@ -17,6 +14,10 @@ import { ICONS } from '../../components/icons';
 import { Sheet } from '../../components/Sheet';
 import { useRuntime } from '../../RuntimeContext';
 import { SCREEN_PADDING } from '../../theme/tokens';
+
+import { ImportRow } from './ImportRow';
+import { ImportSummary } from './ImportSummary';
+import { useImportPicker } from './useImportPicker';
 
 function closeImport(): void {
   router.dismissTo('/library');

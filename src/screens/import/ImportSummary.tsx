@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatImportProgress } from './formatImportProgress';
 import type { ImportCounts } from '../../clips/importing/ImportItem';
 import { AppText } from '../../components/AppText';
 import { useIosAnnouncement } from '../../components/useIosAnnouncement';
 import { SCREEN_PADDING } from '../../theme/tokens';
+
+import { formatImportProgress } from './formatImportProgress';
 
 type Props = { counts: ImportCounts };
 

@@ -3,18 +3,19 @@ import { useScrollToTop } from 'expo-router';
 import { use, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ClipRow } from './ClipRow';
-import { createListEntries, type ListEntry } from './createListEntries';
-import { SELECTION_BAR_HEIGHT } from './SelectionBar';
-import type { ClipSelection } from './useClipSelection';
-import { useScrollToPlayer } from './useScrollToPlayer';
-import { useToday } from './useToday';
 import { useTags } from '../../clips/clipQueries';
 import type { ClipFilter, ClipListItem } from '../../clips/search/readClipPage';
 import { AppText } from '../../components/AppText';
 import { TabBarInsetContext } from '../../components/TabBarInsetContext';
 import { useKeyboardHeight } from '../../components/useKeyboardHeight';
 import { SCREEN_PADDING } from '../../theme/tokens';
+
+import { ClipRow } from './ClipRow';
+import { createListEntries, type ListEntry } from './createListEntries';
+import { SELECTION_BAR_HEIGHT } from './SelectionBar';
+import type { ClipSelection } from './useClipSelection';
+import { useScrollToPlayer } from './useScrollToPlayer';
+import { useToday } from './useToday';
 
 type Props = {
   items: readonly ClipListItem[];

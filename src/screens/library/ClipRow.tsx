@@ -5,14 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ClipSummary } from './ClipSummary';
-import { ClipThumbnail, THUMBNAIL_SIZE } from './ClipThumbnail';
-import { describeClipItem } from './describeClipItem';
-import { HighlightedSpans } from './HighlightedSpans';
-import { InlinePlayer } from './InlinePlayer';
-import { PlayButton } from './PlayButton';
-import { SwipeToDelete } from './SwipeToDelete';
-import { useClipDeletion } from './useClipDeletion';
 import type { Tag } from '../../clips/Clip';
 import type { ClipListItem } from '../../clips/search/readClipPage';
 import { AppText } from '../../components/AppText';
@@ -22,6 +14,15 @@ import { Touchable } from '../../components/Touchable';
 import { useRuntime } from '../../RuntimeContext';
 import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
+
+import { ClipSummary } from './ClipSummary';
+import { ClipThumbnail, THUMBNAIL_SIZE } from './ClipThumbnail';
+import { describeClipItem } from './describeClipItem';
+import { HighlightedSpans } from './HighlightedSpans';
+import { InlinePlayer } from './InlinePlayer';
+import { PlayButton } from './PlayButton';
+import { SwipeToDelete } from './SwipeToDelete';
+import { useClipDeletion } from './useClipDeletion';
 
 const ROW_GAP = 12;
 

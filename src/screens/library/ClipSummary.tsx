@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ClipDescription } from './describeClipItem';
-import { HighlightedSpans } from './HighlightedSpans';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ICONS } from '../../components/icons';
 import { TagChip } from '../../components/tags/TagChip';
+
+import type { ClipDescription } from './describeClipItem';
+import { HighlightedSpans } from './HighlightedSpans';
 
 const VISIBLE_TAG_COUNT = 2;
 

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { isChipFilterEmpty, type ChipFilter } from './useChipFilter';
 import { useTags } from '../../clips/clipQueries';
 import { Pill } from '../../components/Pill';
 import { TagDot } from '../../components/tags/TagDot';
 import { useTagDialogs } from '../../components/tags/useTagDialogs';
 import { SCREEN_PADDING } from '../../theme/tokens';
+
+import { isChipFilterEmpty, type ChipFilter } from './useChipFilter';
 
 const CLIP_TYPES = ['audio', 'video'] as const;
 

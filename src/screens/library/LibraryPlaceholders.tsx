@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { isChipFilterEmpty } from './useChipFilter';
 import type { ClipFilter } from '../../clips/search/readClipPage';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,6 +13,8 @@ import { useKeyboardHeight } from '../../components/useKeyboardHeight';
 import { BAR_PITCH, BAR_WIDTH } from '../../components/waveform/createBarPath';
 import { WaveformBars } from '../../components/waveform/WaveformBars';
 import { useColors } from '../../theme/useColors';
+
+import { isChipFilterEmpty } from './useChipFilter';
 
 const ILLUSTRATION_HEIGHT = 76;
 const ILLUSTRATION_BARS = Array.from({ length: 50 }, (_, index) => {

@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useClipCount, useClipList } from '../../clips/clipQueries';
+import { GlassButton } from '../../components/GlassButton';
+import { ICONS } from '../../components/icons';
+import { LoadingState } from '../../components/LoadingState';
+import { TabScreen } from '../../components/TabScreen';
+import { useImportPicker } from '../import/useImportPicker';
+
 import { ClipList } from './ClipList';
 import { FilterChips } from './FilterChips';
 import { ImportBanner } from './ImportBanner';
@@ -9,12 +16,6 @@ import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
 import { useChipFilter } from './useChipFilter';
 import { useClipSelection } from './useClipSelection';
-import { useClipCount, useClipList } from '../../clips/clipQueries';
-import { GlassButton } from '../../components/GlassButton';
-import { ICONS } from '../../components/icons';
-import { LoadingState } from '../../components/LoadingState';
-import { TabScreen } from '../../components/TabScreen';
-import { useImportPicker } from '../import/useImportPicker';
 
 export function LibraryScreen() {
   const { t } = useTranslation(['library', 'common']);

@@ -2,7 +2,6 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useClipDeletion } from './useClipDeletion';
 import type { Clip } from '../../clips/Clip';
 import { AppText } from '../../components/AppText';
 import { GlassSurface } from '../../components/GlassSurface';
@@ -13,6 +12,8 @@ import { useTagPicker } from '../../components/tags/useTagPicker';
 import { reportWriteFailure } from '../../components/toast/showToast';
 import { Touchable } from '../../components/Touchable';
 import { useRuntime } from '../../RuntimeContext';
+
+import { useClipDeletion } from './useClipDeletion';
 
 export const SELECTION_BAR_HEIGHT = 56;
 

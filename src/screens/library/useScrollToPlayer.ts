@@ -4,8 +4,9 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import type { ListEntry } from './createListEntries';
 import { useRuntime } from '../../RuntimeContext';
+
+import type { ListEntry } from './createListEntries';
 
 /** The list measures an expanded row a few frames after it renders. */
 const LAYOUT_DELAY_MS = 150;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/helpers/createTestServices';
-import { pressControl } from '../../../test/helpers/userActions';
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
+import { pressControl } from '../../../test/helpers/userActions';
 
 async function openMicrophoneStep(promptAnswer: 'granted' | 'denied' = 'granted') {
   const services = await createTestServices();

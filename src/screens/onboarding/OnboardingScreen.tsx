@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { reportWriteFailure } from '../../components/toast/showToast';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { useRuntime } from '../../RuntimeContext';
+
 import { ConsentStep } from './ConsentStep';
 import { PermissionStep } from './PermissionStep';
 import { StepIndicator } from './StepIndicator';

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { addTestClip } from '../../../test/helpers/addTestClip';
 import { createTestServices } from '../../../test/helpers/createTestServices';
-import { pressControl } from '../../../test/helpers/userActions';
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import { startTestRuntime } from '../../../test/helpers/startTestRuntime';
+import { pressControl } from '../../../test/helpers/userActions';
 
 const UNLOCK = 'Unlock for $9.99';
 

@@ -7,16 +7,17 @@ import { PREMIUM_FEATURES, type PremiumFeature } from '../../billing/getTierLimi
 import type { PurchaseOutcome } from '../../billing/startPurchases';
 import { AppMark } from '../../components/AppMark';
 import { Button } from '../../components/Button';
-import { useCloseScreen } from '../../components/useCloseScreen';
 import { FeatureRow } from '../../components/FeatureRow';
 import { GlassButton } from '../../components/GlassButton';
 import { Icon } from '../../components/Icon';
 import { ICONS } from '../../components/icons';
 import { PromptLayout } from '../../components/PromptLayout';
 import { Sheet } from '../../components/Sheet';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useRuntime } from '../../RuntimeContext';
 import { createStylesHook } from '../../theme/useColors';
+
 import { PurchaseControls } from './PurchaseControls';
 
 const FEATURE_ICONS = {

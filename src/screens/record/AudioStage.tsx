@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { COMPACT_TEXT_SCALE } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
+
 import { BufferOverview } from './BufferOverview';
 import { BufferTimer } from './BufferTimer';
 import { CaptureStatus } from './CaptureStatus';

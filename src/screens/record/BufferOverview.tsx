@@ -13,6 +13,7 @@ import { useOverviewWaveform } from '../../recording/useLiveBuffer';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
+
 import { getOverviewTicks } from './getOverviewTicks';
 
 const TICK_LABEL_WIDTH = 48;

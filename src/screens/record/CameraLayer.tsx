@@ -2,11 +2,12 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useIsCameraNeeded } from './useIsCameraNeeded';
 import { usePermissionStatus } from '../../permissions/usePermissionStatus';
 import { getDisplayState, isCaptureActive } from '../../recording/getDisplayState';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
+
+import { useIsCameraNeeded } from './useIsCameraNeeded';
 
 /** Offset and opacity of the shade that keeps the controls readable over any picture. */
 const SHADE_STOPS = [

@@ -8,6 +8,7 @@ import { showToast } from '../../components/toast/showToast';
 import { getDisplayState, isCaptureActive } from '../../recording/getDisplayState';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
+
 import { RecordButton } from './RecordButton';
 import { SideButton } from './SideButton';
 import { useStartRecording } from './useStartRecording';

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { getDisplayState } from '../../recording/getDisplayState';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { COMPACT_TEXT_SCALE } from '../../theme/tokens';
+
 import { StatusIcon } from './StatusIcon';
 
 const LABEL_COLORS = {

@@ -8,6 +8,7 @@ import { usePremiumGate } from '../../components/usePremiumGate';
 import type { RecordingMode } from '../../recording/RecorderSession';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
+
 import { useVideoConsent } from './useVideoConsent';
 
 export function ModeToggle() {

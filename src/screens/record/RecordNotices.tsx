@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FailedSaveBanner } from './FailedSaveBanner';
 import { Banner } from '../../components/Banner';
 import { usePermissionStatus } from '../../permissions/usePermissionStatus';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
+
+import { FailedSaveBanner } from './FailedSaveBanner';
 
 export function RecordNotices() {
   const { t } = useTranslation(['record', 'common']);

@@ -1,15 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
-import * as captureControls from './CaptureControls';
 import { createTestServices } from '../../../test/helpers/createTestServices';
+import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import {
   enterCustomLength,
   pressControl,
   recordSeconds,
   startRecordingFor,
 } from '../../../test/helpers/userActions';
-import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../theme/tokens';
+
+import * as captureControls from './CaptureControls';
 
 jest.mock('./CaptureControls', () => ({
   CaptureControls: jest.fn(jest.requireActual('./CaptureControls').CaptureControls),

@@ -9,6 +9,7 @@ import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { CONTENT_COLUMN, SCREEN_PADDING } from '../../theme/tokens';
 import { SurfaceContext } from '../../theme/useColors';
+
 import { AudioStage } from './AudioStage';
 import { CaptureControls } from './CaptureControls';
 import { ClipLengthPicker } from './ClipLengthPicker';

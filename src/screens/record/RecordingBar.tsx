@@ -11,6 +11,7 @@ import { getDisplayState } from '../../recording/getDisplayState';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
+
 import { BufferTimer } from './BufferTimer';
 import { StatusIcon } from './StatusIcon';
 

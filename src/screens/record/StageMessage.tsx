@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useIosAnnouncement } from '../../components/useIosAnnouncement';
 import { useRuntime } from '../../RuntimeContext';
+
 import type { StageMessageContent } from './useStageMessage';
 
 export function StageMessage({ title, message, needsSettings }: StageMessageContent) {

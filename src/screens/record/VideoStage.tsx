@@ -11,6 +11,7 @@ import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
 import { COMPACT_TEXT_SCALE, CONTENT_COLUMN, SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
+
 import { BufferTimer } from './BufferTimer';
 import { CaptureStatus } from './CaptureStatus';
 import { StageMessage } from './StageMessage';

@@ -4,6 +4,7 @@ import { useTierLimits } from '../../billing/useTierLimits';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { formatPosition } from '../../i18n/formatDuration';
 import { useRuntime } from '../../RuntimeContext';
+
 import { useVideoConsent } from './useVideoConsent';
 
 /** Returns a function that asks what a start needs, then starts. Refusals become toasts. */

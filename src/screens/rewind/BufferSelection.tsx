@@ -2,13 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { formatClockTime } from './formatClockTime';
-import { RewindControls } from './RewindControls';
-import { getFinalRange, moveEdge } from './selectionRules';
-import { SelectionSummary } from './SelectionSummary';
 import { useTierLimits } from '../../billing/useTierLimits';
 import { Button } from '../../components/Button';
-import { useCloseScreen } from '../../components/useCloseScreen';
 import { ICONS } from '../../components/icons';
 import {
   getEdgeLimits,
@@ -18,6 +13,7 @@ import {
 } from '../../components/timeline/HandlePair';
 import { PreviewVideo } from '../../components/timeline/PreviewVideo';
 import { Timeline } from '../../components/timeline/Timeline';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { usePremiumGate } from '../../components/usePremiumGate';
 import type { PreviewContent } from '../../editing/preview/PreviewPlayer';
 import { usePreviewPlayer } from '../../editing/preview/usePreviewPlayer';
@@ -26,6 +22,11 @@ import { getRangeLengthMs } from '../../editing/timeRanges';
 import type { BufferRangeSelector } from '../../recording/BufferRangeSelector';
 import { useRuntime } from '../../RuntimeContext';
 import { SCREEN_PADDING } from '../../theme/tokens';
+
+import { formatClockTime } from './formatClockTime';
+import { RewindControls } from './RewindControls';
+import { getFinalRange, moveEdge } from './selectionRules';
+import { SelectionSummary } from './SelectionSummary';
 
 /** The timeline opens this many times as long as the selection, so the handles are well apart. */
 const INITIAL_VISIBLE_FACTOR = 4;

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { findNextMarkerMs, findPreviousMarkerMs } from './selectionRules';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import type { IconSymbol } from '../../components/icons';
@@ -12,6 +11,8 @@ import { PreviewNotice } from '../../components/timeline/PreviewNotice';
 import { PreviewTransport } from '../../components/timeline/PreviewTransport';
 import type { PreviewPlayer } from '../../editing/preview/PreviewPlayer';
 import { COMPACT_TEXT_SCALE, SCREEN_PADDING } from '../../theme/tokens';
+
+import { findNextMarkerMs, findPreviousMarkerMs } from './selectionRules';
 
 type Props = {
   preview: PreviewPlayer;

@@ -10,9 +10,9 @@ import {
 import { flushUpdates, renderApp } from '../../../test/helpers/renderApp';
 import type { TestRuntime } from '../../../test/helpers/startTestRuntime';
 import { dragTimeline, layOutTimeline, tapTimeline } from '../../../test/helpers/timelineHelpers';
+import { pressButton } from '../../../test/helpers/userActions';
 import { i18next } from '../../i18n/i18n';
 import type { RecordingMode } from '../../recording/RecorderSession';
-import { pressButton } from '../../../test/helpers/userActions';
 
 type Options = { isPremium?: boolean; mode?: RecordingMode; markersSec?: number[] };
 

@@ -1,12 +1,13 @@
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BufferSelection } from './BufferSelection';
-import { ShortBufferState } from './ShortBufferState';
 import { ClosableSheet } from '../../components/ClosableSheet';
 import type { BufferRangeSelector } from '../../recording/BufferRangeSelector';
 import { useRuntime } from '../../RuntimeContext';
 import { MINIMUM_CLIP_SEC } from '../../settings/clipLength';
+
+import { BufferSelection } from './BufferSelection';
+import { ShortBufferState } from './ShortBufferState';
 
 export function RewindScreen() {
   const { t } = useTranslation('rewind');

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useCloseScreen } from '../../components/useCloseScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { ICONS } from '../../components/icons';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import { useBufferedSec } from '../../recording/useLiveBuffer';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { MINIMUM_CLIP_SEC } from '../../settings/clipLength';

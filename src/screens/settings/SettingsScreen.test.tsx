@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { addTestClip } from '../../../test/helpers/addTestClip';
-import { pressControl } from '../../../test/helpers/userActions';
 import { renderApp } from '../../../test/helpers/renderApp';
 import { startTestRuntime } from '../../../test/helpers/startTestRuntime';
+import { pressControl } from '../../../test/helpers/userActions';
 
 test('shows the storage used by each kind', async () => {
   const runtime = await startTestRuntime();

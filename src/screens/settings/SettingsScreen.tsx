@@ -9,6 +9,7 @@ import { ListSection } from '../../components/ListSection';
 import { TabBarInsetContext } from '../../components/TabBarInsetContext';
 import { TabScreen } from '../../components/TabScreen';
 import { useRuntime } from '../../RuntimeContext';
+
 import { PremiumSettingsSection } from './PremiumSettingsSection';
 import { RecordingSettingsSection } from './RecordingSettingsSection';
 import { SpeechSettingsSection } from './SpeechSettingsSection';

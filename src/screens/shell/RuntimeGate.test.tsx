@@ -1,8 +1,9 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { RuntimeGate } from './RuntimeGate';
 import { createTestServices, type TestServices } from '../../../test/helpers/createTestServices';
+
+import { RuntimeGate } from './RuntimeGate';
 
 function renderGate(services: TestServices) {
   return render(<RuntimeGate services={services}>{() => <Text>Started</Text>}</RuntimeGate>);

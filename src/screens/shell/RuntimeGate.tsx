@@ -6,6 +6,7 @@ import { getRuntime } from '../../getRuntime';
 import type { Services } from '../../services';
 import type { Runtime } from '../../startRuntime';
 import { NewerDatabaseError } from '../../storage/migrateDatabase';
+
 import { FailureScreen } from './FailureScreen';
 
 type StartState =

@@ -2,11 +2,12 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FloatingTabBar, RECORD_TAB_NAME } from './FloatingTabBar';
 import { TabBarInsetContext } from '../../components/TabBarInsetContext';
 import { useRecorderSession } from '../../recording/useRecorderSession';
 import { SurfaceContext } from '../../theme/useColors';
 import { CameraLayer } from '../record/CameraLayer';
+
+import { FloatingTabBar, RECORD_TAB_NAME } from './FloatingTabBar';
 
 export function TabsLayout() {
   const bottomOffset = Math.max(useSafeAreaInsets().bottom, 8);

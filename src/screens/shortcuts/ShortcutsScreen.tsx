@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StepSection, type StepTopic } from './StepSection';
-import { VoiceSection, type VoiceTopic } from './VoiceSection';
 import type { HandsFreePlatform } from '../../commands/CommandServices';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -13,6 +11,9 @@ import { useRecorderSession } from '../../recording/useRecorderSession';
 import { useRuntime } from '../../RuntimeContext';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useColors';
+
+import { StepSection, type StepTopic } from './StepSection';
+import { VoiceSection, type VoiceTopic } from './VoiceSection';
 
 const TOPICS: Record<HandsFreePlatform, { voiceTopic: VoiceTopic; stepTopics: StepTopic[] }> = {
   ios: {

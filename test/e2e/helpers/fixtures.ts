@@ -1,7 +1,8 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import { emulateDevice, PHONE } from './emulateDevice';
 import type { PreviewSession } from '../../../dev/preview/startPreview';
+
+import { emulateDevice, PHONE } from './emulateDevice';
 
 declare global {
   interface Window {

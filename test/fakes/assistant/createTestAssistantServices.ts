@@ -1,7 +1,8 @@
-import { FakeAssistant } from './FakeAssistant';
 import { createFakeNetworkMonitor } from '../../../dev/fakes/assistant/FakeNetworkMonitor';
 import type { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 import type { Assistant } from '../../../src/assistant/Assistant';
+
+import { FakeAssistant } from './FakeAssistant';
 
 /** No cloud endpoint is configured until a test sets `cloudAssistant`. */
 export function createTestAssistantServices(_fileStore: MemoryFileStore) {

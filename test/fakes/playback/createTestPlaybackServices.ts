@@ -1,10 +1,11 @@
 import { createElement } from 'react';
 import { View } from 'react-native';
 
-import { FakePlayer } from './FakePlayer';
 import type { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 import type { ClipType } from '../../../src/clips/Clip';
 import type { PlayerListener, VideoViewProps } from '../../../src/playback/PlaybackServices';
+
+import { FakePlayer } from './FakePlayer';
 
 export function createTestPlaybackServices(fileStore: MemoryFileStore) {
   const players: FakePlayer[] = [];

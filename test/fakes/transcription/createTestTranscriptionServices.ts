@@ -1,5 +1,6 @@
-import { FakeTranscriber } from './FakeTranscriber';
 import type { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
+
+import { FakeTranscriber } from './FakeTranscriber';
 
 export function createTestTranscriptionServices(_fileStore: MemoryFileStore) {
   return {

@@ -1,8 +1,9 @@
 import { resolve } from 'node:path';
 
-import { createProgressParser, runProcess } from './runProcess';
 import { MediaError, type MediaErrorCode } from '../../../src/media/MediaEngine';
 import type { MediaStages, PcmInput, StageOptions } from '../../../src/media/MediaStages';
+
+import { createProgressParser, runProcess } from './runProcess';
 
 const MEDIA_CLI_PATH = resolve(__dirname, '../../../build/native/media-cli');
 

@@ -1,8 +1,6 @@
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { probeWithFfprobe } from './probeWithFfprobe';
-import { createProgressParser, runFfmpeg } from './runProcess';
 import {
   BYTES_PER_SAMPLE,
   type ComposeRequest,
@@ -11,6 +9,9 @@ import {
   type StageOptions,
 } from '../../../src/media/MediaStages';
 import { countFrames, sumValues } from '../../../src/media/planDuration';
+
+import { probeWithFfprobe } from './probeWithFfprobe';
+import { createProgressParser, runFfmpeg } from './runProcess';
 
 function formatTime(timeMs: number): string {
   return `${Math.round(timeMs * 1000)}us`;

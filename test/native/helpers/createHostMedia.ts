@@ -3,11 +3,12 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
+import { createMediaEngine } from '../../../src/media/createMediaEngine';
+
 import { createCoreStages } from './createCoreStages';
 import { createFfmpegStages } from './createFfmpegStages';
 import { createNodeFileStore } from './createNodeFileStore';
 import { runFfmpeg } from './runProcess';
-import { createMediaEngine } from '../../../src/media/createMediaEngine';
 
 export type HostMedia = ReturnType<typeof createHostMedia>;
 

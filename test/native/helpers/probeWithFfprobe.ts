@@ -1,6 +1,7 @@
-import { runProcess } from './runProcess';
 import { MediaError } from '../../../src/media/MediaEngine';
 import type { ProbeResult } from '../../../src/media/MediaStages';
+
+import { runProcess } from './runProcess';
 
 type Stream = {
   codec_type: string;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ResultCard } from './ResultCard';
 import type { ActionItem, AssistantSource } from '../../../clips/Clip';
 import { AppText } from '../../../components/AppText';
 import { Checkmark } from '../../../components/Checkmark';
@@ -9,6 +8,8 @@ import { reportWriteFailure } from '../../../components/toast/showToast';
 import { Touchable } from '../../../components/Touchable';
 import { useRuntime } from '../../../RuntimeContext';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+
+import { ResultCard } from './ResultCard';
 
 type Props = { items: ActionItem[]; source: AssistantSource };
 

@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ActionItemsCard } from './ActionItemsCard';
-import { AssistantJobCard } from './AssistantJobCard';
-import { ResultCard } from './ResultCard';
-import { SuggestedTitleCard } from './SuggestedTitleCard';
 import { ASSISTANT_TASKS } from '../../../assistant/Assistant';
 import { useAssistantMode, useClipAssistantState } from '../../../assistant/useAssistant';
 import type { Clip } from '../../../clips/Clip';
@@ -19,6 +15,11 @@ import { Pill } from '../../../components/Pill';
 import { usePremiumGate } from '../../../components/usePremiumGate';
 import { useRuntime } from '../../../RuntimeContext';
 import { DISABLED_OPACITY, SCREEN_PADDING } from '../../../theme/tokens';
+
+import { ActionItemsCard } from './ActionItemsCard';
+import { AssistantJobCard } from './AssistantJobCard';
+import { ResultCard } from './ResultCard';
+import { SuggestedTitleCard } from './SuggestedTitleCard';
 
 const OFFLINE_ICON: IconSymbol = { ios: 'wifi.slash', android: 'wifi_off' };
 

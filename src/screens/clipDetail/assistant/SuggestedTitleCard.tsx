@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ResultCard } from './ResultCard';
 import type { SuggestedTitle } from '../../../assistant/startAssistant';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { reportWriteFailure } from '../../../components/toast/showToast';
 import { useRuntime } from '../../../RuntimeContext';
+
+import { ResultCard } from './ResultCard';
 
 type Props = SuggestedTitle & { clipId: string };
 

@@ -1,11 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import type { Clip } from '../../../clips/Clip';
+import { SCREEN_PADDING } from '../../../theme/tokens';
+
 import { ClipOrigin } from './ClipOrigin';
 import { ClipTags } from './ClipTags';
 import { MarkerList } from './MarkerList';
 import { NotesField } from './NotesField';
-import type { Clip } from '../../../clips/Clip';
-import { SCREEN_PADDING } from '../../../theme/tokens';
 
 type Props = {
   clip: Clip;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMarkerMenu } from './useMarkerMenu';
 import type { Clip, Marker } from '../../../clips/Clip';
 import { useMarkers } from '../../../clips/clipQueries';
 import { AppText } from '../../../components/AppText';
@@ -10,13 +9,15 @@ import { IconButton } from '../../../components/IconButton';
 import { ICONS } from '../../../components/icons';
 import { reportWriteFailure } from '../../../components/toast/showToast';
 import { Touchable } from '../../../components/Touchable';
+import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
 import { formatPosition, formatSpokenDuration } from '../../../i18n/formatDuration';
 import { getClipSource, selectSourceState } from '../../../playback/PlaybackState';
 import { usePlaybackPositionMs } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useColors';
-import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
+
+import { useMarkerMenu } from './useMarkerMenu';
 
 type Props = { clip: Clip; isFileMissing: boolean };
 

@@ -13,6 +13,7 @@ import { getClipSource } from '../../../playback/PlaybackState';
 import { useRuntime } from '../../../RuntimeContext';
 import { SCREEN_PADDING } from '../../../theme/tokens';
 import type { ClipLayout } from '../getClipLayout';
+
 import { LoopButton, LoopRangeControls } from './LoopControls';
 import { SpeedButton } from './SpeedButton';
 

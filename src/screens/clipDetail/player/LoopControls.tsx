@@ -5,12 +5,12 @@ import { IconButton } from '../../../components/IconButton';
 import type { IconSymbol } from '../../../components/icons';
 import { Pill } from '../../../components/Pill';
 import { formatDuration, formatSpokenDuration } from '../../../i18n/formatDuration';
+import type { TimeRange } from '../../../media/RenderPlan';
 import { moveLoopPoint } from '../../../playback/moveLoopPoint';
 import type { PlaybackSource } from '../../../playback/PlaybackState';
 import { useSourceState } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
 import { createStylesHook } from '../../../theme/useColors';
-import type { TimeRange } from '../../../media/RenderPlan';
 
 const LOOP_ICON: IconSymbol = { ios: 'repeat', android: 'repeat' };
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLanguageMenu } from './useLanguageMenu';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ICONS } from '../../../components/icons';
@@ -9,6 +8,8 @@ import { useRuntime } from '../../../RuntimeContext';
 import { getLanguageName } from '../../../transcription/languages';
 import { useTranscriptionFailureReason } from '../../../transcription/useTranscription';
 import { LANGUAGE_ICON } from '../../language/languageIcon';
+
+import { useLanguageMenu } from './useLanguageMenu';
 
 const STATES = {
   none: { icon: ICONS.transcript, actionKey: 'transcribe' },

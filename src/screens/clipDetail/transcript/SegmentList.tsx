@@ -3,13 +3,14 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { SegmentRow } from './SegmentRow';
-import { TranscriptToolbar } from './TranscriptToolbar';
 import type { Clip, TranscriptSegment } from '../../../clips/Clip';
 import { getClipSource } from '../../../playback/PlaybackState';
 import { useSourceState } from '../../../playback/usePlayback';
 import { useRuntime } from '../../../RuntimeContext';
 import { findSegmentIndex } from '../../../transcription/findSegmentIndex';
+
+import { SegmentRow } from './SegmentRow';
+import { TranscriptToolbar } from './TranscriptToolbar';
 
 /** A player can land a frame before the time that it was asked to seek to. */
 const SEEK_TOLERANCE_MS = 100;

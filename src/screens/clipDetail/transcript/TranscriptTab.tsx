@@ -11,6 +11,7 @@ import {
   useTranscriptionJob,
 } from '../../../transcription/useTranscription';
 import { useInlineTranscriptionFailures } from '../useSpeechToasts';
+
 import { MissingTranscript } from './MissingTranscript';
 import { SegmentList } from './SegmentList';
 import { TranscriptionProgress } from './TranscriptionProgress';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTranscriptActions } from './useTranscriptActions';
 import type { Clip, TranscriptSegment } from '../../../clips/Clip';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
@@ -9,6 +8,8 @@ import { ICONS, type IconSymbol } from '../../../components/icons';
 import { Pill } from '../../../components/Pill';
 import { COMPACT_TEXT_SCALE, SCREEN_PADDING } from '../../../theme/tokens';
 import { getLanguageName } from '../../../transcription/languages';
+
+import { useTranscriptActions } from './useTranscriptActions';
 
 const COPY_ICON: IconSymbol = { ios: 'doc.on.doc', android: 'content_copy' };
 const REPEAT_ICON: IconSymbol = { ios: 'arrow.clockwise', android: 'refresh' };

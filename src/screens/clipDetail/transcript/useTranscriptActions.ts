@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLanguageMenu } from './useLanguageMenu';
 import type { Clip, TranscriptSegment } from '../../../clips/Clip';
 import { useDialogs } from '../../../components/dialogs/useDialogs';
 import { ICONS, type IconSymbol } from '../../../components/icons';
@@ -8,6 +7,8 @@ import { showToast } from '../../../components/toast/showToast';
 import { useRuntime } from '../../../RuntimeContext';
 import { formatPlainText, formatSrt } from '../../../transcription/formatTranscript';
 import { getLanguageName } from '../../../transcription/languages';
+
+import { useLanguageMenu } from './useLanguageMenu';
 
 const SUBTITLES_ICON: IconSymbol = { ios: 'captions.bubble', android: 'subtitles' };
 

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PanelHint } from './PanelHint';
-import { RangeSteppers } from './RangeSteppers';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { ICONS } from '../../../components/icons';
@@ -11,6 +9,9 @@ import type { HandlePair } from '../../../components/timeline/HandlePair';
 import { createCut } from '../../../editing/createCut';
 import type { PreviewPlayer } from '../../../editing/preview/PreviewPlayer';
 import type { EditSession } from '../../../editing/useEditSession';
+
+import { PanelHint } from './PanelHint';
+import { RangeSteppers } from './RangeSteppers';
 
 type Props = {
   session: EditSession;

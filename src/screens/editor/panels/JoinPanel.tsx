@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ClipPicker } from './ClipPicker';
-import { PanelHint } from './PanelHint';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -12,6 +10,9 @@ import { ICONS, type IconSymbol } from '../../../components/icons';
 import type { EditSession } from '../../../editing/useEditSession';
 import { formatDuration } from '../../../i18n/formatDuration';
 import { createStylesHook } from '../../../theme/useColors';
+
+import { ClipPicker } from './ClipPicker';
+import { PanelHint } from './PanelHint';
 
 const UP_ICON: IconSymbol = { ios: 'chevron.up', android: 'keyboard_arrow_up' };
 

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { useDialogs } from '../../../components/dialogs/useDialogs';
 import { IconButton } from '../../../components/IconButton';
 import { ICONS, type IconSymbol } from '../../../components/icons';
+import { TIME_INPUT_PROPS } from '../../../components/timeInputProps';
 import {
   RANGE_EDGES,
   snapTime,
@@ -13,7 +14,6 @@ import {
   type HandlePair,
   type RangeEdge,
 } from '../../../components/timeline/HandlePair';
-import { TIME_INPUT_PROPS } from '../../../components/timeInputProps';
 import { Touchable } from '../../../components/Touchable';
 import { parseTimeText } from '../../../editing/parseTimeText';
 import { formatTimer } from '../../../i18n/formatDuration';

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CutPanel } from './CutPanel';
-import { FadePanel, SpeedPanel, SwitchPanel, VolumePanel } from './effectPanels';
-import { JoinPanel } from './JoinPanel';
-import { PanelHint } from './PanelHint';
-import { RangeSteppers } from './RangeSteppers';
 import type { HandlePair } from '../../../components/timeline/HandlePair';
 import type { EditTool } from '../../../editing/editTools';
 import type { PreviewPlayer } from '../../../editing/preview/PreviewPlayer';
 import type { EditSession } from '../../../editing/useEditSession';
 import { SCREEN_PADDING } from '../../../theme/tokens';
+
+import { CutPanel } from './CutPanel';
+import { FadePanel, SpeedPanel, SwitchPanel, VolumePanel } from './effectPanels';
+import { JoinPanel } from './JoinPanel';
+import { PanelHint } from './PanelHint';
+import { RangeSteppers } from './RangeSteppers';
 
 type Props = {
   tool: EditTool;

@@ -2,7 +2,6 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PanelHint } from './PanelHint';
 import { AppText } from '../../../components/AppText';
 import { Slider } from '../../../components/Slider';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -16,6 +15,8 @@ import {
 import type { EditSession } from '../../../editing/useEditSession';
 import { COMPACT_TEXT_SCALE } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useColors';
+
+import { PanelHint } from './PanelHint';
 
 type Props = { session: EditSession };
 
