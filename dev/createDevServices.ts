@@ -42,8 +42,8 @@ export function createDevServices(fileStore: MemoryFileStore) {
     ...createDevCameraServices(fileStore),
     ...createDevClipServices(fileStore),
     ...createDevPlaybackServices(fileStore),
-    ...createDevTranscriptionServices(fileStore),
-    ...createDevAssistantServices(fileStore),
-    ...createDevCommandServices(fileStore),
+    ...createDevTranscriptionServices(),
+    ...createDevAssistantServices(),
+    ...createDevCommandServices(),
   } satisfies Services;
 }

@@ -35,6 +35,6 @@ export function createNativeServices(): Services {
     ...createPlaybackServices(fileStore),
     ...createTranscriptionServices(fileStore, mediaEngine),
     ...createAssistantServices(),
-    ...createCommandServices(fileStore),
+    ...createCommandServices(),
   };
 }

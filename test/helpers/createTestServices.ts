@@ -61,9 +61,9 @@ export async function createTestServices(existingStorage?: TestStorage) {
     ...createDevCameraServices(fileStore),
     ...createTestClipServices(fileStore),
     ...createTestPlaybackServices(fileStore),
-    ...createTestTranscriptionServices(fileStore),
-    ...createTestAssistantServices(fileStore),
-    ...createDevCommandServices(fileStore),
+    ...createTestTranscriptionServices(),
+    ...createTestAssistantServices(),
+    ...createDevCommandServices(),
   } satisfies Services;
   return { ...services, storage };
 }

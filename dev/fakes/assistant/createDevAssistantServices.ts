@@ -1,9 +1,7 @@
-import type { MemoryFileStore } from '../MemoryFileStore';
-
 import { createFakeNetworkMonitor } from './FakeNetworkMonitor';
 import { SampleAssistant } from './SampleAssistant';
 
-export function createDevAssistantServices(_fileStore: MemoryFileStore) {
+export function createDevAssistantServices() {
   return {
     deviceAssistant: new SampleAssistant(),
     cloudAssistant: new SampleAssistant(),

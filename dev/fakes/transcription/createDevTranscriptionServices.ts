@@ -1,10 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import type { MemoryFileStore } from '../MemoryFileStore';
-
 import { SampleTranscriber } from './SampleTranscriber';
 
-export function createDevTranscriptionServices(_fileStore: MemoryFileStore) {
+export function createDevTranscriptionServices() {
   return {
     transcriber: new SampleTranscriber(),
     copyToClipboard: async (text: string) => void (await setStringAsync(text)),

@@ -14,8 +14,8 @@ jest.mock('../../../modules/remote-commands', () => ({
 jest.mock('./createLockScreen', () => ({ createLockScreen: () => ({}) }));
 
 async function connectRecordingRuntime(): Promise<void> {
-  const { services, remoteControl } = await startRecordingRuntime(45);
-  const { remoteRequestSource } = createCommandServices(services.fileStore);
+  const { remoteControl } = await startRecordingRuntime(45);
+  const { remoteRequestSource } = createCommandServices();
   remoteRequestSource.setRequestHandler(remoteControl.handleRequest);
 }
 

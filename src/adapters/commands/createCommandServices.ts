@@ -3,11 +3,10 @@ import { Platform } from 'react-native';
 import { RemoteCommandsModule } from '../../../modules/remote-commands';
 import type { CommandServices } from '../../commands/CommandServices';
 import type { RemoteRequestHandler } from '../../commands/remote/RemoteRequest';
-import type { FileStore } from '../../storage/FileStore';
 
 import { createLockScreen } from './createLockScreen';
 
-export function createCommandServices(_fileStore: FileStore): CommandServices {
+export function createCommandServices(): CommandServices {
   const { recordingIndicator, addButtonListener } = createLockScreen();
 
   function setRequestHandler(handleRequest: RemoteRequestHandler): void {

@@ -1,4 +1,5 @@
 import { PEAK_INTERVAL_MS } from '../../media/peaks';
+import { clampNumber } from '../../utils/clampNumber';
 
 /** Level 0 holds the peaks. Each element of a later level is the maximum of two in the previous one. */
 export type PeakPyramid = Uint8Array[];
@@ -28,7 +29,7 @@ export function readBarPeaks(
   'worklet';
   // The coarsest level with at least two elements per bar.
   const idealLevelIndex = Math.floor(Math.log2(barMs / PEAK_INTERVAL_MS)) - 1;
-  const levelIndex = Math.min(Math.max(idealLevelIndex, 0), pyramid.length - 1);
+  const levelIndex = clampNumber(idealLevelIndex, 0, pyramid.length - 1);
   const level = pyramid[levelIndex];
   const elementsPerBar = barMs / (PEAK_INTERVAL_MS * 2 ** levelIndex);
 
